@@ -1,0 +1,65 @@
+// A camera whose picture is a looping video file or the webcam.
+import { useEffect, useEffectEvent, useRef } from 'react';
+import type { CameraProps } from '../../src/services/types';
+import { simulatorStore } from '../simulatorStore';
+import { captureFrame } from './captureFrame';
+import { startFrameLoop } from './frameLoop';
+import { PREVIEW_STYLE } from './previewStyle';
+import { attachVideoSource, type VideoSource } from './videoSource';
+
+interface VideoCameraProps extends CameraProps {
+  source: VideoSource;
+}
+
+export default function VideoCamera({
+  source,
+  isActive,
+  onFrame,
+  onError,
+}: VideoCameraProps) {
+  const videoRef = useRef<HTMLVideoElement>(null);
+  const emitFrame = useEffectEvent(onFrame);
+  const emitError = useEffectEvent(onError);
+
+  useEffect(() => {
+    const detach = attachVideoSource(videoRef.current!, source, message => {
+      simulatorStore.setState({ cameraError: message });
+      emitError(new Error(message));
+    });
+    return () => {
+      detach();
+      simulatorStore.setState({ cameraError: null });
+    };
+  }, [source]);
+
+  useEffect(() => {
+    if (!isActive) return;
+    const video = videoRef.current!;
+    const stopFrameLoop = startFrameLoop({
+      async deliverFrame() {
+        const hasPicture =
+          video.readyState >= video.HAVE_CURRENT_DATA && video.videoWidth > 0;
+        if (!hasPicture) return;
+        if (video.paused) await video.play();
+        await emitFrame(
+          captureFrame(video, video.videoWidth, video.videoHeight)
+        );
+      },
+    });
+    return () => {
+      stopFrameLoop();
+      video.pause();
+    };
+  }, [isActive]);
+
+  return (
+    <video
+      ref={videoRef}
+      style={PREVIEW_STYLE}
+      aria-hidden
+      loop
+      muted
+      playsInline
+    />
+  );
+}

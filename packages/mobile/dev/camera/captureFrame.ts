@@ -1,0 +1,33 @@
+// Reads the pixels of a preview element and samples them into a model frame.
+import type { Frame } from '@gapwise/shared/types';
+import { sampleFrame } from '@gapwise/shared/vision/sampler';
+
+/** Larger pictures are scaled down first, to bound the cost of the readback. */
+const MAX_LONG_SIDE_PX = 960;
+
+const canvas = new OffscreenCanvas(1, 1);
+const context = canvas.getContext('2d', { willReadFrequently: true })!;
+
+/** `sourceWidth` and `sourceHeight` are the preview's intrinsic size. */
+export function captureFrame(
+  preview: HTMLCanvasElement | HTMLVideoElement,
+  sourceWidth: number,
+  sourceHeight: number
+): Frame {
+  const scale = Math.min(
+    1,
+    MAX_LONG_SIDE_PX / Math.max(sourceWidth, sourceHeight)
+  );
+  canvas.width = Math.round(sourceWidth * scale);
+  canvas.height = Math.round(sourceHeight * scale);
+  const { width, height } = canvas;
+  context.drawImage(preview, 0, 0, width, height);
+  const pixels = new Uint8Array(
+    context.getImageData(0, 0, width, height).data.buffer
+  );
+
+  return sampleFrame(
+    { pixels, width, height, bytesPerRow: width * 4, layout: 'rgba' },
+    preview.clientWidth / preview.clientHeight
+  );
+}

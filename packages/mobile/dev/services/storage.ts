@@ -1,0 +1,4 @@
+// Storage for the browser: AsyncStorage's web build, which uses IndexedDB.
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+export const storage = createAsyncStorage('gapwise');
