@@ -16,3 +16,6 @@ export function getViewOrientation(viewAspect: number): Orientation {
   'worklet';
   return viewAspect >= 1 ? 'landscape' : 'portrait';
 }
+
+/** Number of rows in the model's output. */
+export const CANDIDATE_COUNT = 160;

@@ -1,0 +1,16 @@
+// `npm run build:model`: writes the app's .tflite file for each orientation.
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { ORIENTATIONS } from '@gapwise/shared/types';
+import { FRAME_SIZES } from '@gapwise/shared/vision/modelLayout';
+import { convertModel } from './converter/detectorGraph';
+import { parseHeads } from './converter/network';
+import { readSourceGraph } from './converter/sourceGraph';
+import { getModelPath, MODEL_DIRECTORY, SOURCE_MODEL_DIRECTORY } from './paths';
+
+const heads = parseHeads(readSourceGraph(SOURCE_MODEL_DIRECTORY));
+mkdirSync(MODEL_DIRECTORY, { recursive: true });
+for (const orientation of ORIENTATIONS) {
+  const path = getModelPath(orientation);
+  writeFileSync(path, convertModel(heads, FRAME_SIZES[orientation]));
+  console.log(`Wrote ${path}`);
+}
