@@ -1,0 +1,51 @@
+// The street lamps and traffic signals of one block.
+import { CROSSING_Z, KERB_X, MEDIAN_X, SECOND_SIGNAL_Z } from '../layout';
+import type { SceneObject } from '../rendering/sceneObject';
+import { createCircle, fillPolygons } from '../rendering/shapes';
+import { drawSprite, loadBitmap } from '../rendering/sprite';
+import type { Point, View } from '../rendering/view';
+import type { SignalColor } from '../script';
+import streetLampUrl from '../sprites/streetLamp.svg';
+import trafficSignalUrl from '../sprites/trafficSignal.svg';
+
+const LAMP_SPRITE = { bitmap: await loadBitmap(streetLampUrl), widthM: 3.2 };
+const SIGNAL_SPRITE = {
+  bitmap: await loadBitmap(trafficSignalUrl),
+  widthM: 0.6,
+};
+
+const MEDIAN_CENTER_X = (MEDIAN_X[0] + MEDIAN_X[1]) / 2;
+const LAMP_POSITIONS_Z = [16, 38, 60, 82, 104];
+const SIGNAL_POSITIONS: Point[] = [
+  [KERB_X.right + 0.2, 0, CROSSING_Z[1] + 1],
+  [MEDIAN_CENTER_X, 0, CROSSING_Z[1] + 1.5],
+  [KERB_X.right + 0.2, 0, SECOND_SIGNAL_Z + 1],
+];
+const SIGNAL_LIGHTS = {
+  red: { heightM: 3.56, color: '#ff5546' },
+  amber: { heightM: 3.25, color: '#ffbe3d' },
+  green: { heightM: 2.94, color: '#43f0a8' },
+};
+
+function drawSignal(view: View, base: Point, signalColor: SignalColor) {
+  const [x, , z] = base;
+  const { heightM, color } = SIGNAL_LIGHTS[signalColor];
+  const createLight = (radiusM: number) => [
+    createCircle(radiusM, (u, v) => [x + u, heightM + v, z]),
+  ];
+  drawSprite(view, SIGNAL_SPRITE, base);
+  fillPolygons(view, createLight(0.2), `${color}44`);
+  fillPolygons(view, createLight(0.115), color);
+}
+
+export const LAMP_OBJECTS = LAMP_POSITIONS_Z.map((z): SceneObject => ({
+  z,
+  draw: view => drawSprite(view, LAMP_SPRITE, [MEDIAN_CENTER_X, 0, z]),
+}));
+
+export function createSignalObjects(signalColor: SignalColor): SceneObject[] {
+  return SIGNAL_POSITIONS.map(base => ({
+    z: base[2],
+    draw: view => drawSignal(view, base, signalColor),
+  }));
+}
