@@ -6,23 +6,25 @@ export interface ViewQuality {
   /** Mean luma, from 0 to 255. */
   brightness: number;
   /**
-   * Fine detail relative to coarse detail, independent of exposure: about 0.5
-   * in focus, 0.1 when blurred, and 0 for a featureless frame.
+   * Fine detail relative to the contrast of edges: 0.2 to 1 in focus, about
+   * 0.04 when blurred, and 0 for a featureless frame.
    */
   sharpness: number;
 }
 
 /** An unlit road at night measures about 4. */
 const MIN_BRIGHTNESS = 10;
-const MIN_SHARPNESS = 0.2;
+const MIN_SHARPNESS = 0.1;
 
 /** Sets the cost of a measurement, which runs on every frame without a JIT. */
-const PROBE_COUNT = 1200;
-const COARSE_RADIUS_PX = 3;
-/** A second difference up to this size may be sensor noise. */
-const NOISE_LEVEL = 3;
-/** Coarse energy per probe that is added, so that a flat frame scores 0. */
-const COARSE_ENERGY_FLOOR = 1;
+const PROBE_COUNT = 1300;
+const PROBE_RADIUS_PX = 4;
+/** A probe whose ends differ by more than this lies on an edge. */
+const MIN_EDGE_STEP = 12;
+/** Detail energy of sensor noise with a standard deviation of 6. */
+const MAX_NOISE_ENERGY = 216;
+/** Added to each probe's step energy, so that a featureless frame scores 0. */
+const STEP_ENERGY_FLOOR = 4;
 
 /** Longer than a wiper's pass or the shadow of a bridge. */
 const DARK_DURATION_MS = 1000;
@@ -30,50 +32,62 @@ const BLUR_DURATION_MS = 5000;
 /** A poor view ends this long after its last frame. */
 const RECOVERY_DURATION_MS = 400;
 
+/**
+ * Each probe reads five green values along a diagonal. Its "step" is the
+ * difference between the ends, which survives blur. Its "detail" is the second
+ * difference at the centre, which does not. Detail away from edges is taken as
+ * sensor noise and subtracted.
+ */
 export function measureViewQuality(frame: Frame): ViewQuality {
   const { pixels, width, height } = frame;
   const spacing = Math.max(
     1,
     Math.round(Math.sqrt((width * height) / PROBE_COUNT))
   );
-  // Diagonal neighbours respond to both horizontal and vertical edges.
-  const fineOffset = (width + 1) * 4;
-  const coarseOffset = fineOffset * COARSE_RADIUS_PX;
-  const noiseEnergy = NOISE_LEVEL * NOISE_LEVEL;
   const stride = spacing * 4;
-  let probeCount = 0;
+  const nearOffset = (width + 1) * 4;
+  const farOffset = nearOffset * PROBE_RADIUS_PX;
+  const minEdgeEnergy = MIN_EDGE_STEP * MIN_EDGE_STEP;
   let lumaSum = 0;
-  let fineEnergy = 0;
-  let coarseEnergy = 0;
-  let row = 0;
-  for (let y = COARSE_RADIUS_PX; y < height - COARSE_RADIUS_PX; y += spacing) {
+  let edgeCount = 0;
+  let edgeStepEnergy = 0;
+  let edgeDetailEnergy = 0;
+  let flatCount = 0;
+  let flatDetailEnergy = 0;
+  let rowIndex = 0;
+  for (let y = PROBE_RADIUS_PX; y < height - PROBE_RADIUS_PX; y += spacing) {
     // Staggered rows keep a vertical edge from falling between the probes.
-    const startX = COARSE_RADIUS_PX + (row++ % spacing);
-    const rowEnd = ((y + 1) * width - COARSE_RADIUS_PX) * 4;
-    for (
-      let index = (y * width + startX) * 4 + 1;
-      index < rowEnd;
-      index += stride
-    ) {
+    const startX = PROBE_RADIUS_PX + (rowIndex++ % spacing);
+    const start = (y * width + startX) * 4 + 1;
+    const end = ((y + 1) * width - PROBE_RADIUS_PX) * 4;
+    for (let index = start; index < end; index += stride) {
       const doubleGreen = 2 * pixels[index];
-      const fine =
-        doubleGreen - pixels[index - fineOffset] - pixels[index + fineOffset];
-      const coarse =
-        doubleGreen -
-        pixels[index - coarseOffset] -
-        pixels[index + coarseOffset];
-      if (fine * fine > noiseEnergy) fineEnergy += fine * fine;
-      coarseEnergy += coarse * coarse;
+      const detail =
+        doubleGreen - pixels[index - nearOffset] - pixels[index + nearOffset];
+      const step = pixels[index + farOffset] - pixels[index - farOffset];
+      if (step * step > minEdgeEnergy) {
+        edgeCount++;
+        edgeStepEnergy += step * step;
+        edgeDetailEnergy += detail * detail;
+      } else {
+        flatCount++;
+        flatDetailEnergy += detail * detail;
+      }
       lumaSum += pixels[index - 1] + doubleGreen + pixels[index + 1];
-      probeCount++;
     }
   }
-  if (probeCount === 0) return { brightness: 0, sharpness: 0 };
+
+  const probeCount = Math.max(1, edgeCount + flatCount);
+  const noiseEnergy = Math.min(
+    flatDetailEnergy / Math.max(1, flatCount),
+    MAX_NOISE_ENERGY
+  );
+  const detailEnergy =
+    edgeDetailEnergy + flatDetailEnergy - noiseEnergy * probeCount;
+  const stepEnergy = edgeStepEnergy + STEP_ENERGY_FLOOR * probeCount;
   return {
     brightness: lumaSum / (4 * probeCount),
-    sharpness: Math.sqrt(
-      fineEnergy / (coarseEnergy + COARSE_ENERGY_FLOOR * probeCount)
-    ),
+    sharpness: Math.sqrt(Math.max(0, detailEnergy) / stepEnergy),
   };
 }
 
