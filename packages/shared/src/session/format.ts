@@ -77,8 +77,11 @@ export function formatDuration(totalSec: number): string {
     : `${minutes} min`;
 }
 
-/** Formats as "12.4 h", rounding down so that a log never overstates. */
+/** Formats as "45 min" or "12.4 h", rounding down so a log never overstates. */
 export function formatHours(totalSec: number): string {
+  if (totalSec < 3600) {
+    return `${Math.floor(totalSec / 60)} min`;
+  }
   return `${(Math.floor(totalSec / 360) / 10).toFixed(1)} h`;
 }
 

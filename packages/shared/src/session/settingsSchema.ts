@@ -6,13 +6,19 @@ import { SENSITIVITIES, SPEED_UNITS, WARNING_STYLES } from '../types';
 export const MAX_VOLUME = 100;
 export const MAX_GOAL_HOURS = 999;
 
+/** For a phone on its side, the name says where its top edge points. */
+export const PHONE_MOUNTS = [
+  'auto',
+  'upright',
+  'top-left',
+  'top-right',
+] as const;
+export type PhoneMount = (typeof PHONE_MOUNTS)[number];
+
 const createIntegerSchema = (min: number, max: number) =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 
-const goalHours = v.fallback(
-  v.nullable(createIntegerSchema(1, MAX_GOAL_HOURS)),
-  null
-);
+const goalHours = v.nullable(createIntegerSchema(1, MAX_GOAL_HOURS));
 
 export const settingsSchema = v.object({
   soundOn: v.fallback(v.boolean(), true),
@@ -21,8 +27,9 @@ export const settingsSchema = v.object({
   speedUnit: v.fallback(v.picklist(SPEED_UNITS), 'kmh'),
   sensitivity: v.fallback(v.picklist(SENSITIVITIES), 'normal'),
   warningStyle: v.fallback(v.picklist(WARNING_STYLES), 'standard'),
-  totalGoalHours: goalHours,
-  nightGoalHours: goalHours,
+  phoneMount: v.fallback(v.picklist(PHONE_MOUNTS), 'auto'),
+  totalGoalHours: v.fallback(goalHours, null),
+  nightGoalHours: v.fallback(goalHours, null),
   disclaimerAcceptedAt: v.fallback(
     v.nullable(v.pipe(v.string(), v.isoTimestamp())),
     null
@@ -35,3 +42,8 @@ export const settingsSchema = v.object({
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = v.parse(settingsSchema, {});
+
+/** Parses a typed goal. Blank text means no goal. */
+export function parseGoalHours(text: string) {
+  return v.safeParse(goalHours, text.trim() === '' ? null : Number(text));
+}
