@@ -1,0 +1,43 @@
+// The scan's instruction, with the button that leaves the scan.
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../theme/metrics';
+import OverlayPanel from '../drive/OverlayPanel';
+import IconButton from '../IconButton';
+import Row from '../Row';
+import TitledText from '../TitledText';
+
+interface ScanHeaderProps {
+  title: string;
+  detail: string;
+  onCancel(): void;
+  /** Buttons. They stay at the top because the bonnet is at the bottom. */
+  children?: ReactNode;
+}
+
+export default function ScanHeader({
+  title,
+  detail,
+  onCancel,
+  children,
+}: ScanHeaderProps) {
+  return (
+    <OverlayPanel style={styles.panel}>
+      <Row style={styles.instruction}>
+        <IconButton icon="back" label="Back" onPress={onCancel} />
+        <TitledText title={title} detail={detail} />
+      </Row>
+      {children ? (
+        <Row gap="sm" style={styles.actions}>
+          {children}
+        </Row>
+      ) : null}
+    </OverlayPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexWrap: 'wrap', paddingHorizontal: SPACE.sm },
+  instruction: { flexGrow: 100, flexShrink: 1, flexBasis: 280 },
+  actions: { flexGrow: 1 },
+});

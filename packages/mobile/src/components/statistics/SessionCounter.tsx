@@ -1,0 +1,39 @@
+// The count of saved sessions, and a notice of any that cannot be read.
+import { StyleSheet } from 'react-native';
+import { formatCount, formatInteger } from '@gapwise/shared/session/format';
+import { useHistory } from '../../context/AppContext';
+import AppText from '../AppText';
+import Notice from '../Notice';
+import Row from '../Row';
+
+interface SessionCounterProps {
+  count: number;
+}
+
+export default function SessionCounter({ count }: SessionCounterProps) {
+  const unreadableCount = useHistory(state => state.unreadableCount);
+  const loadHistory = useHistory(state => state.loadHistory);
+  return (
+    <>
+      <Row accessible gap="sm" style={styles.counter}>
+        <AppText variant="largeFigure" testID="session-count">
+          {formatInteger(count)}
+        </AppText>
+        <AppText variant="row" color="secondaryText">
+          {count === 1 ? 'saved session' : 'saved sessions'}
+        </AppText>
+      </Row>
+      {unreadableCount > 0 && (
+        <Notice
+          isError
+          message={`Left out: ${formatCount(unreadableCount, 'session')} that could not be read.`}
+          onAction={loadHistory}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: { flexWrap: 'wrap', alignItems: 'baseline' },
+});

@@ -1,0 +1,2 @@
+// Screens of the first launch.
+export { default as SafetyNoticeScreen } from './SafetyNoticeScreen';
