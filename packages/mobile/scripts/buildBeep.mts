@@ -1,7 +1,8 @@
 // Synthesises the red-warning beep into src/assets/sounds/beep.wav.
 import { writeFileSync } from 'node:fs';
+import { resolveAppPath } from './paths.mjs';
 
-const OUTPUT_FILE = new URL('../src/assets/sounds/beep.wav', import.meta.url);
+const OUTPUT_FILE = resolveAppPath('src/assets/sounds/beep.wav');
 const SAMPLE_RATE_HZ = 48_000;
 const BYTES_PER_SAMPLE = 2;
 const WAV_HEADER_BYTES = 44;
