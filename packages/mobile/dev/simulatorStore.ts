@@ -1,8 +1,9 @@
 // State of the simulated phone. The panel writes the inputs and shows the
 // outputs; the stand-in services do the reverse.
-import { createStore, type StoreApi } from 'zustand';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import type { Orientation } from '@gapwise/shared/types';
 import type { LocationPermission } from '../src/services/types';
+import type { StreetState } from './street/script';
 
 export interface SimulatorInputs {
   cameraSource: 'street' | 'video' | 'webcam';
@@ -17,14 +18,6 @@ export interface SimulatorInputs {
   wallClockOffsetMs: number;
 }
 
-/** Ground truth of the practice street at the picture on screen. */
-export interface StreetStatus {
-  timeSec: number;
-  speedMps: number;
-  /** Null unless the car ahead is getting nearer. */
-  timeToContactSec: number | null;
-}
-
 interface SimulatorOutputs {
   beepCount: number;
   vibrationCount: number;
@@ -32,8 +25,8 @@ interface SimulatorOutputs {
   loadingModelCount: number;
   isKeptAwake: boolean;
   cameraError: string | null;
-  /** Null while the practice street is not on screen. */
-  street: StreetStatus | null;
+  /** Ground truth of the practice street, or null while it is not running. */
+  street: StreetState | null;
 }
 
 export type SimulatorState = SimulatorInputs & SimulatorOutputs;
@@ -68,6 +61,12 @@ const INITIAL_STATE: SimulatorState = {
 window.parent.simulatorStore ??= createStore(() => INITIAL_STATE);
 
 export const simulatorStore = window.parent.simulatorStore;
+
+export function useSimulator<Value>(
+  selector: (state: SimulatorState) => Value
+): Value {
+  return useStore(simulatorStore, selector);
+}
 
 export function addToCounter(
   counter: Extract<keyof SimulatorOutputs, `${string}Count`>,

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import type { CameraProps } from '../../src/services/types';
 import { simulatorStore } from '../simulatorStore';
 import { captureFrame } from './captureFrame';
-import { startFrameLoop } from './frameLoop';
+import { DELIVERY_RATE_HZ, startPacedLoop } from './pacedLoop';
 import { PREVIEW_STYLE } from './previewStyle';
 import { attachVideoSource, type VideoSource } from './videoSource';
 
@@ -35,19 +35,15 @@ export default function VideoCamera({
   useEffect(() => {
     if (!isActive) return;
     const video = videoRef.current!;
-    const stopFrameLoop = startFrameLoop({
-      async deliverFrame() {
-        const hasPicture =
-          video.readyState >= video.HAVE_CURRENT_DATA && video.videoWidth > 0;
-        if (!hasPicture) return;
-        if (video.paused) await video.play();
-        await emitFrame(
-          captureFrame(video, video.videoWidth, video.videoHeight)
-        );
-      },
+    const stopDelivery = startPacedLoop(DELIVERY_RATE_HZ, async () => {
+      const { readyState, videoWidth, videoHeight } = video;
+      if (readyState < video.HAVE_CURRENT_DATA || videoWidth === 0) return;
+      await (video.paused
+        ? video.play()
+        : emitFrame(captureFrame(video, videoWidth, videoHeight)));
     });
     return () => {
-      stopFrameLoop();
+      stopDelivery();
       video.pause();
     };
   }, [isActive]);

@@ -1,13 +1,12 @@
 // Camera stand-in: shows the source that the panel selects.
-import { useStore } from 'zustand';
 import type { CameraProps } from '../../src/services/types';
 import StreetCamera from '../camera/StreetCamera';
 import VideoCamera from '../camera/VideoCamera';
-import { simulatorStore } from '../simulatorStore';
+import { useSimulator } from '../simulatorStore';
 
 export default function Camera(props: CameraProps) {
-  const source = useStore(simulatorStore, state => state.cameraSource);
-  const videoFile = useStore(simulatorStore, state => state.videoFile);
+  const source = useSimulator(state => state.cameraSource);
+  const videoFile = useSimulator(state => state.videoFile);
 
   if (source === 'street') return <StreetCamera {...props} />;
   return (

@@ -1,12 +1,10 @@
-// Clock stand-in: the browser's clocks, plus the time skipped from the panel.
+// Clock stand-in: the app's own clock, plus the time skipped from the panel.
+import { clock as systemClock } from '../../src/services/clock';
 import type { Clock } from '../../src/services/types';
 import { simulatorStore } from '../simulatorStore';
 
 export const clock: Clock = {
-  getWallTimeMs: () => Date.now() + simulatorStore.getState().wallClockOffsetMs,
-  getMonotonicTimeMs: () => performance.now(),
-  startInterval(callback, intervalMs) {
-    const intervalId = setInterval(callback, intervalMs);
-    return () => clearInterval(intervalId);
-  },
+  ...systemClock,
+  getWallTimeMs: () =>
+    systemClock.getWallTimeMs() + simulatorStore.getState().wallClockOffsetMs,
 };

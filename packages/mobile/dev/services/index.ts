@@ -1,4 +1,5 @@
 // The browser's version of every device service.
+import { storage } from '../../src/services/storage';
 import type { Services } from '../../src/services/types';
 import { appState } from './appState';
 import { beep } from './beep';
@@ -8,7 +9,6 @@ import { keepAwake } from './keepAwake';
 import { loadDetector } from './loadDetector';
 import { location } from './location';
 import { permissions } from './permissions';
-import { storage } from './storage';
 import { vibration } from './vibration';
 
 export const services: Services = {
@@ -18,6 +18,7 @@ export const services: Services = {
   beep,
   vibration,
   permissions,
+  // AsyncStorage has a web build of its own, on IndexedDB.
   storage,
   keepAwake,
   appState,

@@ -11,6 +11,7 @@ import { HOUSE_OBJECTS } from './scenery/houses';
 import { ROAD_SHAPES } from './scenery/road';
 import { createSignalObjects, LAMP_OBJECTS } from './scenery/streetFurniture';
 import { TREE_OBJECTS } from './scenery/trees';
+import { WINDOW_DISPLAY_OBJECTS } from './scenery/windowDisplays';
 import { BLOCK_LENGTH_M, type StreetState } from './script';
 import { createLeadCarObject } from './traffic/leadCar';
 import { createOncomingCarObject } from './traffic/oncomingCar';
@@ -43,6 +44,7 @@ export function drawStreet(
   drawFarToNear(view, [
     ...repeatInEachBlock([
       ...HOUSE_OBJECTS,
+      ...WINDOW_DISPLAY_OBJECTS,
       ...TREE_OBJECTS,
       ...LAMP_OBJECTS,
       ...createSignalObjects(state.signalColor),

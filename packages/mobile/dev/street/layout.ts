@@ -8,7 +8,7 @@ export const LANE_HALF_WIDTH_M = 1.7;
 export const MEDIAN_X: Interval = [-3.3, -2];
 export const ONCOMING_LANE_X = -5.1;
 export const KERB_X = { left: -7, right: 3.3 };
-export const FACADE_X = { left: -10.8, right: 7.2 };
+export const FACADE_X = { left: -10, right: 7.2 };
 export type Side = keyof typeof KERB_X;
 export const SIDES: Side[] = ['left', 'right'];
 
@@ -16,7 +16,7 @@ export const CROSSING_Z: Interval = [-1.7, 1.7];
 export const SIDE_STREET_Z: Interval = [-7.5, -2];
 export const STOP_LINE_Z = -8.6;
 /** The car ahead waits at this second signal while we wait at the junction. */
-export const SECOND_SIGNAL_Z = 27;
+export const SECOND_SIGNAL_Z = 33;
 
 /** How far a shadow falls along x and z for each metre of height. */
 export const SHADOW_SLOPE = { x: 0.66, z: 0.5 };
@@ -36,13 +36,13 @@ export interface Staging {
  */
 export const STAGING: Record<Orientation, Staging> = {
   landscape: {
-    crossingRangeM: 15.5,
+    crossingRangeM: 16.8,
     pedestrianSpacingM: 1.05,
-    stoppedRangeM: 5.6,
+    stoppedRangeM: 4.7,
   },
   portrait: {
     crossingRangeM: 10.4,
-    pedestrianSpacingM: 0.66,
+    pedestrianSpacingM: 0.7,
     stoppedRangeM: 3.05,
   },
 };

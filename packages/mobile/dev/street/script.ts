@@ -12,10 +12,10 @@ const OWN_PROFILE: SpeedProfile = [
   [0, 0], // Wait while the pedestrians cross. The scan runs here.
   [8, 0],
   [12.5, 11], // Catch up with the car ahead.
-  [14, 11],
+  [13.75, 11],
   [15, 9], // Follow it at about two seconds.
-  [20, 9],
-  [24, 0], // Brake late and stop close behind it.
+  [20.3, 9],
+  [23.7, 0], // Brake late and stop close behind it.
   [27.5, 0],
   [30, 3], // Roll up to the junction as the signal turns red.
   [LOOP_DURATION_SEC, 0],
@@ -23,15 +23,15 @@ const OWN_PROFILE: SpeedProfile = [
 
 /** Covers the same distance as OWN_PROFILE, so that the loop is seamless. */
 const LEAD_PROFILE: SpeedProfile = [
-  [0, 4],
-  [3, 0],
-  [8.9, 0],
-  [12.4, 9],
+  [0, 6],
+  [4.5, 0],
+  [9.9, 0],
+  [13.4, 9],
   [18.6, 9],
   [22.2, 0],
   [26, 0],
-  [30, 6.5],
-  [LOOP_DURATION_SEC, 4],
+  [30, 6],
+  [LOOP_DURATION_SEC, 6],
 ];
 
 export type SignalColor = 'red' | 'amber' | 'green';
@@ -59,8 +59,11 @@ export const BLOCK_LENGTH_M = getMotion(
 ).distanceM;
 
 export interface StreetState {
+  timeSec: number;
   cameraZ: number;
   speedMps: number;
+  /** From our bumper to the car ahead. */
+  gapM: number;
   /** Null unless the car ahead is getting nearer. */
   timeToContactSec: number | null;
   signalColor: SignalColor;
@@ -86,8 +89,10 @@ export function getStreetState(timeSec: number, staging: Staging): StreetState {
   const closingSpeedMps = speedMps - lead.speedMps;
 
   return {
+    timeSec,
     cameraZ,
     speedMps,
+    gapM,
     timeToContactSec: closingSpeedMps > 0 ? gapM / closingSpeedMps : null,
     signalColor: SIGNAL_CHANGES.findLast(
       ([changeSec]) => changeSec <= loopTimeSec

@@ -4,7 +4,7 @@ import { FAR_DEPTH_M } from './view';
 export const HAZE_COLOR = '#e6e4e2';
 const SHADE_COLOR = '#2f3a63';
 const SUNLIGHT_COLOR = '#fff4de';
-const MAX_HAZE = 0.78;
+const MAX_HAZE = 0.65;
 
 export function mixColors(from: string, to: string, fraction: number): string {
   const channels = [1, 3, 5].map(offset => {

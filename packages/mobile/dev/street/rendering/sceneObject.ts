@@ -2,7 +2,7 @@
 import { FAR_DEPTH_M, NEAR_DEPTH_M, type View } from './view';
 
 /** Objects fade in over this distance instead of appearing at once. */
-const FADE_DISTANCE_M = 70;
+const FADE_DISTANCE_M = 45;
 
 export interface SceneObject {
   /** Position of the far end, which sets the drawing order. */

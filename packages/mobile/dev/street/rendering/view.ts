@@ -6,7 +6,7 @@ const CAMERA_HEIGHT_M = 1.3;
 const HORIZON_FRACTION = 0.45;
 /** Everything nearer than this is outside the picture or under the bonnet. */
 export const NEAR_DEPTH_M = 1;
-export const FAR_DEPTH_M = 190;
+export const FAR_DEPTH_M = 160;
 
 export type Point = readonly [x: number, y: number, z: number];
 

@@ -8,6 +8,7 @@ export const SHOP_HEIGHT_M = 3.7;
 export const STOREY_HEIGHT_M = 2.8;
 const BAY_WIDTH_M = 2.5;
 const AWNING_STRIPE_WIDTH_M = 0.42;
+const PLINTH_COLOR = '#c4b8aa';
 const TRIM_COLOR = '#fbf3e4';
 const GLASS_COLOR = '#3c5068';
 const REFLECTION_COLOR = '#7f9fba';
@@ -70,11 +71,11 @@ function createMasonry(wall: Wall, style: HouseStyle): Shape[] {
     createPanel(wall, [0, wall.widthM], up, out);
   return [
     { color: style.wallColor, polygons: [createBand([SHOP_HEIGHT_M, eaves])] },
-    { color: style.shopColor, polygons: [createBand([0, SHOP_HEIGHT_M])] },
     {
-      color: darkenColor(style.shopColor, 0.35),
-      polygons: [createBand([0, 0.4])],
+      color: lightenColor(style.wallColor, 0.5),
+      polygons: [createBand([0, SHOP_HEIGHT_M])],
     },
+    { color: PLINTH_COLOR, polygons: [createBand([0, 0.45])] },
     {
       color: darkenColor(style.wallColor, 0.25),
       polygons: [createBand([eaves - 0.6, eaves])],
@@ -96,8 +97,6 @@ function createWindows(wall: Wall, style: HouseStyle): Shape[] {
   );
   const repeatUpstairs = (along: Interval, up: Interval) =>
     repeatInBays(wall, floorHeights, along, up);
-  const repeatInShop = (along: Interval, up: Interval) =>
-    repeatInBays(wall, [0], along, up);
   const shutters = style.hasAwning
     ? []
     : repeatUpstairs([-0.98, 0.98], [0.68, 2.24]);
@@ -105,26 +104,52 @@ function createWindows(wall: Wall, style: HouseStyle): Shape[] {
   return [
     {
       color: lightenColor(style.shopColor, 0.25),
-      polygons: [...shutters, ...repeatInShop([-1.06, 1.06], [0.6, 2.8])],
+      polygons: shutters,
     },
     { color: TRIM_COLOR, polygons: repeatUpstairs([-0.6, 0.6], [0.55, 2.36]) },
     {
       color: GLASS_COLOR,
-      polygons: [
-        ...repeatUpstairs([-0.48, 0.48], [0.72, 2.22]),
-        ...repeatInShop([-0.97, 0.97], [0.7, 2.7]),
-      ],
+      polygons: repeatUpstairs([-0.48, 0.48], [0.72, 2.22]),
     },
     {
       color: REFLECTION_COLOR,
       polygons: repeatUpstairs([-0.4, 0.48], [1.5, 2.12]),
     },
-    { color: '#55697e', polygons: repeatInShop([-0.85, 0.2], [0.7, 2.1]) },
-    { color: '#e9c88f', polygons: repeatInShop([-0.97, 0.97], [2.25, 2.7]) },
+
     {
       color: TRIM_COLOR,
       polygons: repeatUpstairs([-0.035, 0.035], [0.7, 2.25]),
     },
+  ];
+}
+
+/** A door in the middle of the wall, between two display windows. */
+function createShopFront(wall: Wall, style: HouseStyle): Shape[] {
+  const center = wall.widthM / 2;
+  const createDoorPanel = (halfWidth: number, up: Interval) =>
+    createPanel(wall, [center - halfWidth, center + halfWidth], up);
+  const createDisplayPanels = (inset: number, up: Interval) => [
+    createPanel(wall, [0.4 + inset, center - 1.2 - inset], up),
+    createPanel(wall, [center + 1.2 + inset, wall.widthM - 0.4 - inset], up),
+  ];
+
+  return [
+    {
+      color: lightenColor(style.shopColor, 0.15),
+      polygons: [
+        createDoorPanel(0.55, [0.1, 2.6]),
+        ...createDisplayPanels(0, [0.7, 3.3]),
+      ],
+    },
+    {
+      color: '#a9c3cf',
+      polygons: [
+        createDoorPanel(0.36, [1.1, 2.35]),
+        ...createDisplayPanels(0.08, [0.8, 2.7]),
+      ],
+    },
+    { color: '#cfdfe2', polygons: createDisplayPanels(0.08, [1.75, 2.7]) },
+    { color: TRIM_COLOR, polygons: createDisplayPanels(0.55, [2.93, 3.07]) },
   ];
 }
 
@@ -173,6 +198,7 @@ export function createFacade(
   return [
     ...createMasonry(wall, style),
     ...createWindows(wall, style),
+    ...createShopFront(wall, style),
     ...(style.hasAwning ? createAwning(wall, style) : []),
   ].map(shape => ({ ...shape, color: darkenColor(shape.color, shade) }));
 }

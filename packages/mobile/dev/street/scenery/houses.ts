@@ -72,10 +72,10 @@ const ROOF_COLOR = '#6b6f80';
 const CHIMNEY_COLOR = '#b9785f';
 
 const HOUSES_PER_SIDE = 11;
-const HOUSE_DEPTH_M = 15.5;
+const HOUSE_DEPTH_M = 10;
 const ROOF_HEIGHT_M = 2;
 const ROOF_INSET_M = 1;
-const TERRACE_Z: Interval = [
+export const TERRACE_Z: Interval = [
   CROSSING_Z[1] + 1.2,
   BLOCK_LENGTH_M + SIDE_STREET_Z[0] - 3,
 ];
@@ -100,7 +100,7 @@ const HOUSES: House[] = SIDES.flatMap(side =>
 );
 
 /** The x coordinate `insetM` behind the street facade. */
-function getInsetX(side: Side, insetM: number): number {
+export function getInsetX(side: Side, insetM: number): number {
   return FACADE_X[side] + Math.sign(FACADE_X[side]) * insetM;
 }
 
@@ -155,16 +155,22 @@ function createEndWall({ side, nearZ, style, isCorner }: House): Shape[] {
       ],
     ],
   };
-  return isCorner
-    ? [
-        gable,
-        ...createFacade(
-          { widthM: HOUSE_DEPTH_M, toPoint },
-          style,
-          END_WALL_SHADE
-        ),
-      ]
-    : [gable];
+  if (!isCorner) return [gable];
+
+  // The terrace continues along the side street.
+  const sideStreetFacades = [style, STYLES[5], STYLES[2]].map(
+    (facadeStyle, index) =>
+      createFacade(
+        {
+          widthM: HOUSE_DEPTH_M,
+          toPoint: (along, up, out) =>
+            toPoint(index * HOUSE_DEPTH_M + along, up, out),
+        },
+        facadeStyle,
+        END_WALL_SHADE
+      )
+  );
+  return [gable, ...sideStreetFacades.toReversed().flat()];
 }
 
 function createHouseObject(house: House): SceneObject {

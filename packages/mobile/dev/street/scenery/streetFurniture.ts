@@ -15,7 +15,7 @@ const SIGNAL_SPRITE = {
 };
 
 const MEDIAN_CENTER_X = (MEDIAN_X[0] + MEDIAN_X[1]) / 2;
-const LAMP_POSITIONS_Z = [16, 38, 60, 82, 104];
+const LAMP_POSITIONS_Z = [14, 34, 54, 74, 94];
 const SIGNAL_POSITIONS: Point[] = [
   [KERB_X.right + 0.2, 0, CROSSING_Z[1] + 1],
   [MEDIAN_CENTER_X, 0, CROSSING_Z[1] + 1.5],

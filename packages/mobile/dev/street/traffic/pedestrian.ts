@@ -22,6 +22,8 @@ const LONG_HAIR = new Path2D(
   'M-.115-1.67Q-.1-1.77 0-1.76Q.12-1.74.11-1.58L.15-1.4Q.05-1.36 0-1.44L-.03-1.67Z'
 );
 const FIGURE_HEIGHT_M = 1.75;
+/** Slimmer figures are only a few pixels wide in the model's input. */
+const FIGURE_WIDTH_SCALE = 1.15;
 /** Distance covered in one walk cycle of two steps. */
 const STRIDE_LENGTH_M = 1.25;
 
@@ -100,7 +102,7 @@ function createLeg(phaseRad: number, color: string): Segment[] {
   const kneeBendRad = 0.08 + 0.75 * Math.max(0, Math.cos(phaseRad + 0.5)) ** 2;
   return [
     {
-      angleRad: 0.08 + 0.34 * Math.sin(phaseRad),
+      angleRad: 0.07 + 0.27 * Math.sin(phaseRad),
       lengthM: 0.43,
       widthM: 0.165,
       color,
@@ -117,7 +119,7 @@ function createArm(
 ): Segment[] {
   const swing = Math.sin(phaseRad);
   return [
-    { angleRad: 0.3 * swing - 0.05, lengthM: 0.29, widthM: 0.11, color },
+    { angleRad: 0.22 * swing - 0.05, lengthM: 0.29, widthM: 0.11, color },
     { angleRad: 0.35 + 0.2 * swing, lengthM: 0.25, widthM: 0.088, color },
     { angleRad: 0, lengthM: 0.07, widthM: 0.072, color: skinColor },
   ];
@@ -135,7 +137,7 @@ function drawFigure(
     context.fill(path);
   };
   const scale = outfit.heightM / FIGURE_HEIGHT_M;
-  context.scale(scale, scale);
+  context.scale(scale * FIGURE_WIDTH_SCALE, scale);
   context.translate(0, 0.025 * Math.sin(phaseRad) ** 2);
 
   const torsoShading = context.createLinearGradient(-0.2, 0, 0.2, 0);
