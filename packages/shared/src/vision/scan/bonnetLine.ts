@@ -1,7 +1,8 @@
 // Selects the edge where the car's own bonnet or dashboard begins. The higher
 // an edge lies, the more road it would hide, so the more evidence it needs.
-import type { Box } from '../../types';
+import type { Box, RawDetection } from '../../types';
 import { getBottom, getCenterX } from '../../warnings/boxGeometry';
+import { SCORE_THRESHOLDS } from '../../warnings/sensitivity';
 import { measureEdgeFeatures, type EdgeFeatures } from './edgeFeatures';
 import { findEdgePaths, type EdgePath } from './edgePaths';
 import type { LastingDetections } from './lastingDetections';
@@ -18,7 +19,7 @@ const LIMITS_BY_HEIGHT = [
   },
   {
     minTop: 0.7,
-    maxRoughness: 1,
+    maxRoughness: 1.1,
     minRoadShareAbove: 0.3,
     maxRoadShareBelow: 0.1,
     maxDarkestRatio: 0.28,
@@ -32,18 +33,18 @@ const LIMITS_BY_HEIGHT = [
   },
 ];
 const MIN_SUPPORT = 0.75;
+const MAX_PAINTED_SHARE = 0.48;
 /** About 8°. */
 const MAX_TILT = 0.14;
 /** A bonnet is level or arched. Lens distortion bends road markings the other way. */
-const MIN_ARCH = -0.03;
+const MIN_ARCH = -2;
 /** An outline this clean is bodywork, even with no dark dashboard below it. */
-const CLEAN_ARCH = {
-  minArch: 0.025,
-  maxRoughness: 0.45,
-  maxRoadShareBelow: 0.05,
-};
+const CLEAN_ARCH = { minArch: 2, minArchOverRoughness: 6.5 };
+/** Asphalt, even in shade, has markings and wear, and a rougher outline. */
+const PLAIN_PANEL = { minUniformShare: 0.93, maxRoughness: 0.35 };
 /** How far a detection's top may lie from the edge that it confirms. */
 const MAX_DETECTION_OFFSET = 0.05;
+const MIN_ROAD_SHARE_ABOVE_DETECTION = 0.5;
 /** The largest share of a road user's height that may lie below the line. */
 const MAX_HIDDEN_SHARE = 0.2;
 
@@ -54,28 +55,41 @@ function hasBonnetShape({ support, tilt, arch }: EdgeFeatures): boolean {
 function isCleanArch(edge: EdgeFeatures): boolean {
   return (
     edge.arch >= CLEAN_ARCH.minArch &&
-    edge.roughness <= CLEAN_ARCH.maxRoughness &&
-    edge.roadShareBelow <= CLEAN_ARCH.maxRoadShareBelow
+    edge.arch >= CLEAN_ARCH.minArchOverRoughness * edge.roughness
   );
 }
 
-function isBonnetEdge(edge: EdgeFeatures, bonnet: Box | null): boolean {
-  const limits = LIMITS_BY_HEIGHT.find(({ minTop }) => edge.top >= minTop);
-  if (
-    !limits ||
-    !hasBonnetShape(edge) ||
-    edge.roughness > limits.maxRoughness
-  ) {
-    return false;
-  }
-  if (bonnet && Math.abs(edge.top - bonnet.y) <= MAX_DETECTION_OFFSET) {
-    return true;
-  }
-  // The road continues below a marking, and shade is lighter than a dashboard.
+function isPlainPanel(edge: EdgeFeatures): boolean {
   return (
+    edge.uniformShareBelow >= PLAIN_PANEL.minUniformShare &&
+    edge.roughness <= PLAIN_PANEL.maxRoughness
+  );
+}
+
+function isBonnetEdge(
+  edge: EdgeFeatures,
+  bonnet: RawDetection | null
+): boolean {
+  const limits = LIMITS_BY_HEIGHT.find(({ minTop }) => edge.top >= minTop);
+  if (!limits || !hasBonnetShape(edge)) return false;
+
+  // The road continues below a marking, and is absent above a kerb or skyline.
+  const endsRoad =
+    edge.roughness <= limits.maxRoughness &&
     edge.roadShareAbove >= limits.minRoadShareAbove &&
-    edge.roadShareBelow <= limits.maxRoadShareBelow &&
-    (edge.darkestRatio <= limits.maxDarkestRatio || isCleanArch(edge))
+    edge.roadShareBelow <= limits.maxRoadShareBelow;
+  const hasDarkInterior = edge.darkestRatio <= limits.maxDarkestRatio;
+  if (hasDarkInterior) return endsRoad || isPlainPanel(edge);
+
+  // A shadow or a stop line can also end the road's colour.
+  const isDetected =
+    bonnet !== null &&
+    edge.roadShareAbove >= MIN_ROAD_SHARE_ABOVE_DETECTION &&
+    Math.abs(edge.top - bonnet.box.y) <= MAX_DETECTION_OFFSET;
+  return (
+    endsRoad &&
+    edge.paintedShare <= MAX_PAINTED_SHARE &&
+    (isDetected || isCleanArch(edge) || isPlainPanel(edge))
   );
 }
 
@@ -107,11 +121,12 @@ export function findBonnetLine(
         const edge = measureEdgeFeatures(image, path, aspect);
         return edge !== null && isBonnetEdge(edge, bonnet);
       }) ?? null;
-  if (!bonnet) return line;
+  // A weaker detection never starts a track, so it needs no mask of its own.
+  if (!bonnet || bonnet.score < SCORE_THRESHOLDS.high) return line;
 
   const isBonnetCovered =
     line !== null &&
-    Math.min(...line) / HEIGHT <= bonnet.y + MAX_DETECTION_OFFSET;
-  const boxPath = createBoxPath(bonnet);
+    Math.min(...line) / HEIGHT <= bonnet.box.y + MAX_DETECTION_OFFSET;
+  const boxPath = createBoxPath(bonnet.box);
   return !isBonnetCovered && isClearOfRoadUsers(boxPath) ? boxPath : line;
 }

@@ -8,9 +8,20 @@ import {
   type Thumbnail,
 } from './thumbnail';
 
-/** A pixel joins a region while its contrast with the seed is below this. */
-const MAX_SEED_CONTRAST = 0.3;
+/**
+ * A pixel joins a region while its contrast with the seed is below
+ * `maxContrast`. The wider passes include the sheen on a black part. A seed
+ * lighter than any `maxSeedLuma` is sky or glare.
+ */
+const PASSES = [
+  { maxSeedLuma: 150, maxContrast: 0.25 },
+  { maxSeedLuma: 30, maxContrast: 0.45 },
+  { maxSeedLuma: 15, maxContrast: 0.6 },
+  { maxSeedLuma: 15, maxContrast: 0.7 },
+];
 const MIN_PIXEL_COUNT = 6 * CELL_SIZE_PX ** 2;
+const MAX_PIXEL_COUNT = 0.25 * PIXEL_COUNT;
+const INNER_MARGIN_PX = 2;
 const DIRECTIONS = [
   { dx: 1, dy: 0 },
   { dx: -1, dy: 0 },
@@ -29,8 +40,10 @@ export interface OutlinePoint {
 export interface Region {
   /** Indices of the pixels that match the seed. */
   seedPixels: number[];
-  /** `seedPixels` and the pixels between them, such as a highlight. */
+  /** `seedPixels` and the pixels between them, such as a highlight; ascending. */
   pixels: number[];
+  /** The `pixels` that are clear of the outline on their left and right. */
+  innerPixels: number[];
   outline: OutlinePoint[];
 }
 
@@ -38,9 +51,13 @@ function isInFrame(x: number, y: number): boolean {
   return x >= 0 && x < WIDTH && y >= 0 && y < HEIGHT;
 }
 
-function listBorderPixels(): number[] {
+function listBorderPixels(isExcluded: Uint8Array): number[] {
   const indices: number[] = [];
-  for (let x = 0; x < WIDTH; x++) indices.push(x, PIXEL_COUNT - 1 - x);
+  for (let x = 0; x < WIDTH; x++) {
+    let lowest = (HEIGHT - 1) * WIDTH + x;
+    while (isExcluded[lowest]) lowest -= WIDTH;
+    indices.push(x, lowest);
+  }
   for (let y = 0; y < HEIGHT; y++)
     indices.push(y * WIDTH, y * WIDTH + WIDTH - 1);
   return indices;
@@ -49,14 +66,12 @@ function listBorderPixels(): number[] {
 function floodFill(
   image: Thumbnail,
   seed: number,
+  maxContrast: number,
   isVisited: Uint8Array
 ): number[] {
   const pixels: number[] = [];
   const visit = (index: number) => {
-    if (
-      isVisited[index] ||
-      measureContrast(image, seed, index) >= MAX_SEED_CONTRAST
-    )
+    if (isVisited[index] || measureContrast(image, seed, index) >= maxContrast)
       return;
     isVisited[index] = 1;
     pixels.push(index);
@@ -96,9 +111,10 @@ function fillGaps(pixels: number[]): Uint8Array {
   return isInside;
 }
 
-function createRegion(seedPixels: number[]): Region {
+function createRegion(seedPixels: number[], isExcluded: Uint8Array): Region {
   const isInside = fillGaps(seedPixels);
   const pixels: number[] = [];
+  const innerPixels: number[] = [];
   const outline: OutlinePoint[] = [];
   for (
     let index = isInside.indexOf(1);
@@ -108,25 +124,41 @@ function createRegion(seedPixels: number[]): Region {
     pixels.push(index);
     const x = index % WIDTH;
     const y = (index - x) / WIDTH;
+    if (isInside[index - INNER_MARGIN_PX] && isInside[index + INNER_MARGIN_PX])
+      innerPixels.push(index);
     for (const { dx, dy } of DIRECTIONS) {
-      if (!isInside[index + dy * WIDTH + dx] && isInFrame(x + dx, y + dy)) {
+      const neighbor = index + dy * WIDTH + dx;
+      if (
+        !isInside[neighbor] &&
+        !isExcluded[neighbor] &&
+        isInFrame(x + dx, y + dy)
+      ) {
         outline.push({ x, y, dx, dy });
       }
     }
   }
-  return { seedPixels, pixels, outline };
+  return { seedPixels, pixels, innerPixels, outline };
 }
 
-/** Seeds are tried from dark to light, up to a luma of `maxSeedLuma`. */
+/**
+ * Regions may overlap. Pixels marked in `isExcluded` count as outside the
+ * frame: no region grows into them or has an outline along them.
+ */
 export function findBorderRegions(
   image: Thumbnail,
-  maxSeedLuma: number
+  isExcluded: Uint8Array
 ): Region[] {
-  const isVisited = new Uint8Array(PIXEL_COUNT);
-  return listBorderPixels()
-    .filter(index => image.luma[index] <= maxSeedLuma)
-    .sort((a, b) => image.luma[a] - image.luma[b])
-    .map(seed => floodFill(image, seed, isVisited))
-    .filter(pixels => pixels.length >= MIN_PIXEL_COUNT)
-    .map(createRegion);
+  const seeds = listBorderPixels(isExcluded).sort(
+    (a, b) => image.luma[a] - image.luma[b]
+  );
+  return PASSES.flatMap(({ maxSeedLuma, maxContrast }) => {
+    const isVisited = isExcluded.slice();
+    return seeds
+      .filter(seed => image.luma[seed] <= maxSeedLuma)
+      .map(seed => floodFill(image, seed, maxContrast, isVisited))
+      .filter(
+        ({ length }) => length >= MIN_PIXEL_COUNT && length <= MAX_PIXEL_COUNT
+      )
+      .map(pixels => createRegion(pixels, isExcluded));
+  });
 }

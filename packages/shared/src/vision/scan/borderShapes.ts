@@ -7,7 +7,7 @@ import {
   type OutlinePoint,
   type Region,
 } from './borderRegions';
-import { getMedian, getShare } from './statistics';
+import { getMean, getMedian, getShare } from './statistics';
 import {
   HEIGHT,
   isPixelInBox,
@@ -17,24 +17,40 @@ import {
   type Thumbnail,
 } from './thumbnail';
 
-/** A lighter region is sky or glare. */
-const MAX_LUMA = 150;
-const MAX_AREA = 0.3;
-/** Foliage fills less of its own outline. */
-const MIN_SOLIDITY = 0.7;
-const MIN_OUTLINE_CONTRAST = 0.3;
-const MIN_OUTLINED_SHARE = 0.75;
+/**
+ * Foliage fills less of its own outline than a part of the car does, and has
+ * more texture. The limits are loosest for a dark shape overhead, which cannot
+ * hide a road user, and strictest where blur is the only evidence.
+ */
+const LIMITS = {
+  darkOverhead: {
+    minSolidity: 0.8,
+    maxTexturedShare: 0.3,
+    minOutlinedShare: 0.75,
+  },
+  dark: { minSolidity: 0.93, maxTexturedShare: 0.08, minOutlinedShare: 0.85 },
+  outOfFocus: {
+    minSolidity: 0.97,
+    maxTexturedShare: 0.05,
+    minOutlinedShare: 0.85,
+  },
+};
+const MAX_OVERHEAD_BOTTOM = 0.65;
+/** At night every unlit area is a dark shape, so its surround must be lit. */
+const MIN_SURROUND_LUMA = 45;
+const MAX_SMOOTH_SECOND_DIFFERENCE = 5;
+const MIN_OUTLINE_CONTRAST = 0.25;
 /** Luma inside relative to outside. Shade outdoors is lighter than this. */
-const MAX_DARK_RATIO = 0.2;
-/** An out-of-focus outline makes at most this share of its step at once. */
+const MAX_DARK_RATIO = 0.15;
+/** An out-of-focus outline makes at most this share of its step in 2 px. */
 const MAX_BLURRED_STEP_SHARE = 0.55;
-const MIN_BLURRED_OUTLINE_SHARE = 0.6;
+
 const OUTLINE_RADIUS_PX = 4;
 
 /** No shape that reaches into this area is proposed. */
-const ROAD_AHEAD: Box = { x: 0.35, y: 0.45, w: 0.3, h: 0.3 };
+const ROAD_AHEAD: Box = { x: 0.35, y: 0.45, w: 0.3, h: 0.4 };
 /** A shape that fills less of a detection is a part of that road user. */
-const MIN_DETECTION_FILL = 0.5;
+const MIN_DETECTION_FILL = 0.6;
 
 /** Returns the pixel `distance` outwards from `point`, clamped to the frame. */
 function getPixelAcross(
@@ -46,68 +62,73 @@ function getPixelAcross(
   return row * WIDTH + column;
 }
 
-function isBlurredAt({ luma }: Thumbnail, point: OutlinePoint): boolean {
-  const getLuma = (distance: number) => luma[getPixelAcross(point, distance)];
-  const totalStep = Math.abs(
-    getLuma(OUTLINE_RADIUS_PX) - getLuma(-OUTLINE_RADIUS_PX)
+function isOverhead({ pixels }: Region): boolean {
+  return (
+    pixels[0] < WIDTH &&
+    pixels[pixels.length - 1] < MAX_OVERHEAD_BOTTOM * PIXEL_COUNT
   );
-  for (
-    let distance = -OUTLINE_RADIUS_PX;
-    distance < OUTLINE_RADIUS_PX - 1;
-    distance++
-  ) {
-    if (
-      Math.abs(getLuma(distance + 2) - getLuma(distance)) >
-      MAX_BLURRED_STEP_SHARE * totalStep
-    )
-      return false;
-  }
-  return true;
 }
 
-export function measureShape(
+function isSolidObject(
   image: Thumbnail,
-  { seedPixels, pixels, outline }: Region
-) {
+  region: Region,
+  limits: typeof LIMITS.dark
+): boolean {
   const { luma } = image;
-  const insideLuma = getMedian(seedPixels.map(index => luma[index]));
-  const outsideLuma = getMedian(
-    outline.map(point => luma[getPixelAcross(point, OUTLINE_RADIUS_PX)])
+  const hasContrast = (point: OutlinePoint) =>
+    measureContrast(
+      image,
+      getPixelAcross(point, -OUTLINE_RADIUS_PX),
+      getPixelAcross(point, OUTLINE_RADIUS_PX)
+    ) >= MIN_OUTLINE_CONTRAST;
+  const hasTexture = (index: number) =>
+    Math.abs(2 * luma[index] - luma[index - 1] - luma[index + 1]) >
+    MAX_SMOOTH_SECOND_DIFFERENCE;
+  return (
+    region.seedPixels.length >= limits.minSolidity * region.pixels.length &&
+    getShare(region.outline, hasContrast) >= limits.minOutlinedShare &&
+    getShare(region.innerPixels, hasTexture) <= limits.maxTexturedShare
   );
-  return {
-    insideLuma,
-    area: pixels.length / PIXEL_COUNT,
-    solidity: seedPixels.length / pixels.length,
-    outlinedShare: getShare(
-      outline,
-      point =>
-        measureContrast(
-          image,
-          getPixelAcross(point, -OUTLINE_RADIUS_PX),
-          getPixelAcross(point, OUTLINE_RADIUS_PX)
-        ) >= MIN_OUTLINE_CONTRAST
-    ),
-    darkRatio: insideLuma / Math.max(1, outsideLuma),
-    blurredShare: getShare(outline, point => isBlurredAt(image, point)),
-    texturedShare: getShare(
-      pixels,
-      index => Math.abs(2 * luma[index] - luma[index - 1] - luma[index + 1]) > 4
-    ),
-  };
+}
+
+/** Averages the luma profile along the outline, which cancels the background. */
+function isOutOfFocus({ luma }: Thumbnail, { outline }: Region): boolean {
+  const profile = Array.from(
+    { length: 2 * OUTLINE_RADIUS_PX + 1 },
+    (_, offset) =>
+      getMean(
+        outline.map(point =>
+          Math.abs(
+            luma[getPixelAcross(point, offset - OUTLINE_RADIUS_PX)] -
+              luma[getPixelAcross(point, -OUTLINE_RADIUS_PX)]
+          )
+        )
+      )
+  );
+  const steps = profile.slice(2).map((value, index) => value - profile[index]);
+  return Math.max(...steps) <= MAX_BLURRED_STEP_SHARE * Math.max(...profile);
 }
 
 function isOwnPart(image: Thumbnail, region: Region): boolean {
-  const shape = measureShape(image, region);
+  const { luma } = image;
+  const insideLuma = getMedian(region.seedPixels.map(index => luma[index]));
+  const surroundLuma = getMedian(
+    region.outline.map(point => luma[getPixelAcross(point, OUTLINE_RADIUS_PX)])
+  );
+  if (surroundLuma < MIN_SURROUND_LUMA) return false;
+  if (insideLuma <= MAX_DARK_RATIO * surroundLuma) {
+    const limits = isOverhead(region) ? LIMITS.darkOverhead : LIMITS.dark;
+    return isSolidObject(image, region, limits);
+  }
   return (
-    shape.area <= MAX_AREA &&
-    shape.solidity >= MIN_SOLIDITY &&
-    shape.outlinedShare >= MIN_OUTLINED_SHARE &&
-    (shape.darkRatio <= MAX_DARK_RATIO ||
-      shape.blurredShare >= MIN_BLURRED_OUTLINE_SHARE)
+    isSolidObject(image, region, LIMITS.outOfFocus) &&
+    isOutOfFocus(image, region)
   );
 }
 
-function isPartOfRoadUser({ pixels }: Region, box: Box): boolean {
+function isPartOfRoadUser(region: Region, box: Box): boolean {
+  if (isOverhead(region)) return false;
+  const { pixels } = region;
   const insideCount = pixels.filter(index => isPixelInBox(index, box)).length;
   return (
     insideCount > pixels.length / 2 &&
@@ -118,9 +139,10 @@ function isPartOfRoadUser({ pixels }: Region, box: Box): boolean {
 /** Returns the pixel indices of all such shapes. */
 export function findBorderShapes(
   image: Thumbnail,
+  isBonnet: Uint8Array,
   roadUsers: readonly Box[]
 ): number[] {
-  return findBorderRegions(image, MAX_LUMA)
+  return findBorderRegions(image, isBonnet)
     .filter(
       region =>
         isOwnPart(image, region) &&

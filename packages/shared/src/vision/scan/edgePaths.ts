@@ -18,6 +18,8 @@ const CENTER_COLUMN = WIDTH / 2;
 
 /** A higher contrast scores no more, so a long faint edge beats a short strong one. */
 const SATURATION_CONTRAST = 0.2;
+/** Breaks ties in favour of the middle of a soft edge. */
+const LUMA_STEP_WEIGHT = 0.001;
 const EXIT_SCORE = 0.35;
 const ROW_CHANGE_PENALTY = 0.7;
 
@@ -36,10 +38,11 @@ function scoreEdges(image: Thumbnail): Float32Array {
   );
   for (let y = TOP_ROW; y < EXIT_ROW; y++) {
     for (let x = 0; x < WIDTH; x++) {
-      scores[y * WIDTH + x] = Math.min(
-        1,
-        measureEdgeContrast(image, x, y) / SATURATION_CONTRAST
-      );
+      const index = y * WIDTH + x;
+      const lumaStep = image.luma[index - WIDTH] - image.luma[index + WIDTH];
+      scores[index] =
+        Math.min(1, measureEdgeContrast(image, x, y) / SATURATION_CONTRAST) +
+        LUMA_STEP_WEIGHT * Math.abs(lumaStep);
     }
   }
   return scores;

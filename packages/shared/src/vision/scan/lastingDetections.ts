@@ -2,6 +2,7 @@
 // car's own bonnet from the road users in front of it.
 import type { Box, RawDetection, RoadUserClass } from '../../types';
 import { getBottom, getIou } from '../../warnings/boxGeometry';
+import { SCORE_THRESHOLDS } from '../../warnings/sensitivity';
 
 const MIN_MATCH_IOU = 0.6;
 /** A bonnet scores near the detector's threshold, so its detection flickers. */
@@ -12,11 +13,12 @@ const MIN_BONNET_WIDTH = 0.6;
 const MIN_BONNET_BOTTOM = 0.94;
 /** Anything that stands on the road reaches up to about the horizon. */
 const MAX_ROAD_USER_TOP = 0.68;
-const MIN_ROAD_USER_SCORE = 0.4;
+/** A vehicle near enough to span the bottom edge rises above the middle. */
+const MAX_NEAR_VEHICLE_TOP = 0.5;
 
 export interface LastingDetections {
   /** The lowest wide vehicle along the bottom edge, if any. */
-  bonnet: Box | null;
+  bonnet: RawDetection | null;
   roadUsers: Box[];
 }
 
@@ -25,17 +27,23 @@ export interface DetectionCounter {
   getLastingDetections(): LastingDetections;
 }
 
+function spansBottomEdge(box: Box): boolean {
+  return box.w >= MIN_BONNET_WIDTH && getBottom(box) >= MIN_BONNET_BOTTOM;
+}
+
 function isBonnet({ cls, box }: RawDetection): boolean {
   return (
     BONNET_CLASSES.includes(cls) &&
-    box.w >= MIN_BONNET_WIDTH &&
-    box.y > MAX_ROAD_USER_TOP &&
-    getBottom(box) >= MIN_BONNET_BOTTOM
+    spansBottomEdge(box) &&
+    box.y > MAX_ROAD_USER_TOP
   );
 }
 
 export function isRoadUser({ score, box }: RawDetection): boolean {
-  return score >= MIN_ROAD_USER_SCORE && box.y <= MAX_ROAD_USER_TOP;
+  // The detector also draws weak boxes around the bonnet and the road together.
+  return spansBottomEdge(box)
+    ? score >= SCORE_THRESHOLDS.normal && box.y <= MAX_NEAR_VEHICLE_TOP
+    : score >= SCORE_THRESHOLDS.high && box.y <= MAX_ROAD_USER_TOP;
 }
 
 export function createDetectionCounter(): DetectionCounter {
@@ -61,9 +69,9 @@ export function createDetectionCounter(): DetectionCounter {
       const lasting = entries
         .filter(entry => entry.frameCount >= MIN_FRAME_SHARE * totalFrameCount)
         .map(entry => entry.best);
-      const bonnets = lasting.filter(isBonnet).map(({ box }) => box);
+      const bonnets = lasting.filter(isBonnet);
       return {
-        bonnet: bonnets.sort((a, b) => b.y - a.y)[0] ?? null,
+        bonnet: bonnets.sort((a, b) => b.box.y - a.box.y)[0] ?? null,
         roadUsers: lasting.filter(isRoadUser).map(({ box }) => box),
       };
     },

@@ -11,26 +11,32 @@ import {
   type Thumbnail,
 } from './thumbnail';
 
-/** A cell is masked when the car's own parts cover at least half of it. */
+function reduceToCells(isMasked: Uint8Array): boolean[] {
+  const pixelCounts = new Uint8Array(MASK_GRID_WIDTH * MASK_GRID_HEIGHT);
+  for (let y = 0; y < HEIGHT; y++) {
+    const rowStart = Math.floor(y / CELL_SIZE_PX) * MASK_GRID_WIDTH;
+    for (let x = 0; x < WIDTH; x++) {
+      pixelCounts[rowStart + Math.floor(x / CELL_SIZE_PX)] +=
+        isMasked[y * WIDTH + x];
+    }
+  }
+  return Array.from(pixelCounts, count => count > CELL_SIZE_PX ** 2 / 2);
+}
+
+/** A cell is masked when the car's own parts cover more than half of it. */
 export function proposeMaskCells(
   image: Thumbnail,
   aspect: number,
   detections: LastingDetections
 ): boolean[] {
-  const bonnetLine = findBonnetLine(image, aspect, detections);
-  const isInShape = new Uint8Array(PIXEL_COUNT);
-  for (const index of findBorderShapes(image, detections.roadUsers)) {
-    isInShape[index] = 1;
-  }
+  const isBonnet = new Uint8Array(PIXEL_COUNT);
+  findBonnetLine(image, aspect, detections)?.forEach((row, x) => {
+    for (let y = row; y < HEIGHT; y++) isBonnet[y * WIDTH + x] = 1;
+  });
 
-  const pixelCounts = new Uint8Array(MASK_GRID_WIDTH * MASK_GRID_HEIGHT);
-  for (let y = 0; y < HEIGHT; y++) {
-    const rowStart = Math.floor(y / CELL_SIZE_PX) * MASK_GRID_WIDTH;
-    for (let x = 0; x < WIDTH; x++) {
-      if (isInShape[y * WIDTH + x] || (bonnetLine && y >= bonnetLine[x])) {
-        pixelCounts[rowStart + Math.floor(x / CELL_SIZE_PX)]++;
-      }
-    }
+  const isMasked = isBonnet.slice();
+  for (const index of findBorderShapes(image, isBonnet, detections.roadUsers)) {
+    isMasked[index] = 1;
   }
-  return Array.from(pixelCounts, count => count >= CELL_SIZE_PX ** 2 / 2);
+  return reduceToCells(isMasked);
 }
