@@ -1,7 +1,6 @@
 // Chooses how the phone is mounted, for a phone whose rotation is locked.
 import { MOUNT_OPTIONS } from '../../config/phoneMounts';
 import { useSettings } from '../../hooks/useSettings';
-import Button from '../Button';
 import RadioList from '../RadioList';
 import Sheet from '../Sheet';
 
@@ -21,9 +20,11 @@ export default function PhoneMountSheet({ onClose }: PhoneMountSheetProps) {
         label="Phone mount"
         options={MOUNT_OPTIONS}
         value={settings.phoneMount}
-        onChange={phoneMount => updateSettings({ phoneMount })}
+        onChange={phoneMount => {
+          updateSettings({ phoneMount });
+          onClose();
+        }}
       />
-      <Button label="Done" onPress={onClose} />
     </Sheet>
   );
 }
