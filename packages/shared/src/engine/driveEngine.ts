@@ -6,6 +6,9 @@ import type { EnvironmentMask } from '../session/maskSchema';
 import { createNightMeter } from '../session/nightTime';
 import type { Session } from '../session/sessionSchema';
 import { createWatchLog } from '../session/watchLog';
+import { createGapMeter } from '../spacing/followingGap';
+import type { EgoMotion } from '../spacing/path';
+import { KMH_PER_MPS } from '../speed/limits';
 import { createSpeedometer } from '../speed/speedometer';
 import type {
   CameraGeometry,
@@ -16,24 +19,19 @@ import type {
   WarningLevel,
   WarningStyle,
 } from '../types';
+import { getViewOrientation } from '../vision/modelLayout';
 import { createViewMonitor, type ViewQuality } from '../vision/viewQuality';
 import { createAlertGate } from '../warnings/alertGate';
 import { selectBanner, type Banner } from '../warnings/banner';
 import { filterDetections } from '../warnings/detectionFilter';
 import { groupPedestrians } from '../warnings/groups';
-import {
-  createLevelSmoother,
-  type LevelSmoother,
-} from '../warnings/levelSmoother';
-import {
-  getHigherLevel,
-  getProximityLevel,
-  LEVEL_RANK,
-} from '../warnings/proximityLevel';
+import { getHigherLevel } from '../warnings/proximityLevel';
 import { mergeRiders } from '../warnings/riders';
+import { getVisibleDetections } from '../warnings/roadUser';
 import { SCORE_THRESHOLDS } from '../warnings/sensitivity';
-import { createTracker, type Track } from '../warnings/tracker';
+import { updateLevels } from './levelUpdate';
 import { createPipelineMonitor, STALL_TIMEOUT_MS } from './pipelineMonitor';
+import { createScene } from './scene';
 
 export interface DriveOptions {
   id: string;
@@ -88,11 +86,9 @@ const EMPTY_RESULT: InferenceResult = {
 };
 
 export function createDriveEngine(options: DriveOptions): DriveEngine {
-  const tracker = createTracker(SCORE_THRESHOLDS[options.sensitivity]);
-  const levels = new WeakMap<
-    Track,
-    { smoother: LevelSmoother; level: WarningLevel }
-  >();
+  const { warningStyle } = options;
+  const scene = createScene(SCORE_THRESHOLDS[options.sensitivity]);
+  const gapMeter = createGapMeter();
   const alertGate = createAlertGate();
   const pipelineMonitor = createPipelineMonitor();
   const viewMonitor = createViewMonitor();
@@ -104,75 +100,61 @@ export function createDriveEngine(options: DriveOptions): DriveEngine {
   let lastInferenceT = 0;
   let maskUsed = false;
 
+  function getEgoMotion(t: number): EgoMotion {
+    const speedKmh = speedometer.getSpeedKmh(t);
+    return {
+      speedMps: speedKmh === null ? null : speedKmh / KMH_PER_MPS,
+      yawRateRadPerSec: speedometer.getYawRateRadPerSec(t) ?? 0,
+    };
+  }
+
+  function evaluateInference({
+    t,
+    detections,
+    camera,
+  }: Inference): InferenceResult {
+    const orientation = getViewOrientation(camera.aspect);
+    const mask =
+      options.mask?.orientation === orientation ? options.mask : null;
+    maskUsed ||= mask !== null;
+
+    const ego = getEgoMotion(t);
+    const usableDetections = mergeRiders(filterDetections(detections, mask));
+    const roadUsers = scene.update(t, usableDetections, camera, ego);
+    const gap = gapMeter.update(t, roadUsers, ego.speedMps);
+    const hasRedEntry = updateLevels(
+      roadUsers,
+      { t, warningStyle, speedMps: ego.speedMps, gap },
+      eventLog
+    );
+    const drawn = groupPedestrians(getVisibleDetections(roadUsers));
+    return {
+      detections: drawn,
+      level: drawn.map(({ level }) => level).reduce(getHigherLevel, 'green'),
+      gapSec: gap?.gapSec ?? null,
+      shouldAlert: hasRedEntry && alertGate.tryAlert(t),
+    };
+  }
+
   return {
-    processInference({ t, detections, camera, view }) {
-      const state = pipelineMonitor.getState(t);
-      if (state === 'paused' || !Number.isFinite(t) || t < lastInferenceT) {
+    processInference(inference) {
+      const { t, view } = inference;
+      const pipelineState = pipelineMonitor.getState(t);
+      if (
+        pipelineState === 'paused' ||
+        !Number.isFinite(t) ||
+        t < lastInferenceT
+      ) {
         return { ...lastResult, shouldAlert: false };
       }
-      if (state === 'stalled') tracker.reset();
-      lastInferenceT = t;
+      if (pipelineState === 'stalled') scene.clear();
       pipelineMonitor.recordInference(t);
+      lastInferenceT = t;
+      lastResult = evaluateInference(inference);
+
       if (view) viewMonitor.update(t, view);
-
-      const orientation = camera.aspect >= 1 ? 'landscape' : 'portrait';
-      const mask =
-        options.mask?.orientation === orientation ? options.mask : null;
-      maskUsed ||= mask !== null;
-      const tracks = tracker.update(
-        t,
-        mergeRiders(filterDetections(detections, mask))
-      );
-
-      let hasRedEntry = false;
-      const drawn: Detection[] = [];
-      for (const track of tracks) {
-        const entry = levels.get(track) ?? {
-          smoother: createLevelSmoother(),
-          level: 'green',
-        };
-        levels.set(track, entry);
-        const { cls, box, score } = track;
-        if (track.isDetected) {
-          const measuredLevel = getProximityLevel(cls, box);
-          if (track.detectionCount === 1 && measuredLevel === 'green')
-            eventLog.countGreenTrack();
-          const level = entry.smoother.update(measuredLevel);
-          if (
-            level !== 'green' &&
-            LEVEL_RANK[level] > LEVEL_RANK[entry.level]
-          ) {
-            eventLog.addEvent({
-              t,
-              level,
-              cls,
-              speedKmh: speedometer.getSpeedKmh(t),
-              position: null,
-              rangeM: null,
-            });
-            hasRedEntry ||= level === 'red';
-          }
-          entry.level = level;
-        }
-        if (track.isVisible)
-          drawn.push({
-            trackId: track.id,
-            cls,
-            box,
-            score,
-            level: entry.level,
-            groupSize: 1,
-          });
-      }
       if (viewMonitor.isUnclear()) watchLog.markUnwatched(t);
-      else watchLog.markWatched(t, null);
-
-      lastResult = {
-        detections: groupPedestrians(drawn),
-        level: drawn.map(({ level }) => level).reduce(getHigherLevel, 'green'),
-        gapSec: null,
-        shouldAlert: hasRedEntry && alertGate.tryAlert(t),
-      };
+      else watchLog.markWatched(t, lastResult.gapSec);
       return lastResult;
     },
     processFix(t, fix) {
@@ -182,7 +164,7 @@ export function createDriveEngine(options: DriveOptions): DriveEngine {
     pause(t) {
       pipelineMonitor.pause();
       watchLog.markUnwatched(t);
-      tracker.reset();
+      scene.clear();
       viewMonitor.reset();
       lastResult = EMPTY_RESULT;
     },
@@ -214,7 +196,7 @@ export function createDriveEngine(options: DriveOptions): DriveEngine {
         ...eventLog.getSummary(),
         ...watchLog.getSummary(endT),
         nightSec: nightMeter.getNightSec(endT),
-        warningStyle: options.warningStyle,
+        warningStyle,
         maskUsed,
         note: '',
         tags: [],

@@ -1,5 +1,6 @@
 // Counts a drive's warning events, and stores the first MAX_STORED_EVENTS.
-import { STANDSTILL_SPEED_KMH } from '../speed/speedometer';
+import { roundToTenth } from '../spacing/estimators';
+import { STANDSTILL_SPEED_KMH } from '../speed/limits';
 import {
   MAX_STORED_EVENTS,
   type Session,
@@ -16,10 +17,6 @@ export interface EventLog {
   countGreenTrack(): void;
   addEvent(event: WarningEvent): void;
   getSummary(): EventSummary;
-}
-
-export function roundToTenth(value: number): number {
-  return Math.round(value * 10) / 10;
 }
 
 function getRedCause({ speedKmh, position }: WarningEvent) {

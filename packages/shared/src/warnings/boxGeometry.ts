@@ -5,6 +5,10 @@ export function getCenterX(box: Box): number {
   return box.x + box.w / 2;
 }
 
+export function getCenterY(box: Box): number {
+  return box.y + box.h / 2;
+}
+
 export function getBottom(box: Box): number {
   return box.y + box.h;
 }

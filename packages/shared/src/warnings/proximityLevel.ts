@@ -1,6 +1,7 @@
 // The standard warning rule: a level from the height and position of a box.
 import type { Box, RoadUserClass, WarningLevel } from '../types';
 import { getCenterX } from './boxGeometry';
+import { isVulnerable } from './classes';
 import { isAtLeast, isAtMost } from './tolerance';
 
 const CORRIDOR_LEFT = 0.3;
@@ -17,10 +18,6 @@ export const LEVEL_RANK: Record<WarningLevel, number> = {
 
 export function getHigherLevel(a: WarningLevel, b: WarningLevel): WarningLevel {
   return LEVEL_RANK[a] >= LEVEL_RANK[b] ? a : b;
-}
-
-export function isVulnerable(cls: RoadUserClass): boolean {
-  return cls === 'person' || cls === 'bicycle';
 }
 
 export function getProximityLevel(cls: RoadUserClass, box: Box): WarningLevel {

@@ -1,52 +1,64 @@
 // Follows road users from one inference to the next, through missed detections.
 import type { RawDetection } from '../types';
+import { getMedian } from '../vision/scan/statistics';
+import { getArea, getIntersectionArea } from './boxGeometry';
+import { canBeConfused } from './classes';
+import { createTrack, updateTrack, type Track } from './track';
 import { matchDetections } from './trackMatching';
 
 const TRACK_TIMEOUT_MS = 1000;
-const DRAW_TIMEOUT_MS = 500;
-
-export interface Track extends RawDetection {
-  id: number;
-  lastSeenT: number;
-  detectionCount: number;
-  isDetected: boolean;
-  isVisible: boolean;
-}
+const MIN_OVERLAPPED_SHARE = 0.6;
 
 export interface Tracker {
+  /** Returns the live tracks, oldest first. Each keeps its object identity. */
   update(t: number, detections: readonly RawDetection[]): readonly Track[];
   reset(): void;
 }
 
+/** The velocity that `tracks` have in common, as when the car turns. */
+function estimatePanVelocity(tracks: readonly Track[]): number {
+  return tracks.length >= 2
+    ? getMedian(tracks.map(track => track.velocityX))
+    : 0;
+}
+
+function isOverlapped(
+  { cls, box }: RawDetection,
+  tracks: readonly Track[]
+): boolean {
+  const overlappedArea = tracks
+    .filter(track => canBeConfused(track.cls, cls))
+    .reduce((area, track) => area + getIntersectionArea(track.box, box), 0);
+  return overlappedArea >= MIN_OVERLAPPED_SHARE * getArea(box);
+}
+
+/** A detection under `scoreThreshold` can continue a track but not start one. */
 export function createTracker(scoreThreshold: number): Tracker {
   let tracks: Track[] = [];
   let nextId = 1;
+  const isStrong = ({ score }: RawDetection) => score >= scoreThreshold;
+
   return {
     update(t, detections) {
-      const matches = matchDetections(tracks, detections, scoreThreshold);
+      const matches = matchDetections(t, tracks, detections, isStrong);
       for (const track of tracks) {
         const detection = matches.get(track);
         track.isDetected = detection !== undefined;
-        if (detection) {
-          Object.assign(track, detection);
-          track.lastSeenT = t;
-          track.detectionCount++;
-        }
-        track.isVisible = t - track.lastSeenT <= DRAW_TIMEOUT_MS;
+        if (detection) updateTrack(track, t, detection, isStrong(detection));
       }
       tracks = tracks.filter(track => t - track.lastSeenT <= TRACK_TIMEOUT_MS);
-      const matched = new Set(matches.values());
+
+      const matchedTracks = [...matches.keys()];
+      const matchedDetections = new Set(matches.values());
       for (const detection of detections) {
-        if (matched.has(detection) || detection.score < scoreThreshold)
-          continue;
-        tracks.push({
-          ...detection,
-          id: nextId++,
-          lastSeenT: t,
-          detectionCount: 1,
-          isDetected: true,
-          isVisible: true,
-        });
+        if (!isStrong(detection) || matchedDetections.has(detection)) continue;
+        tracks.push(
+          createTrack(t, detection, {
+            id: nextId++,
+            velocityX: estimatePanVelocity(matchedTracks),
+            startedOverlapped: isOverlapped(detection, matchedTracks),
+          })
+        );
       }
       return tracks;
     },

@@ -1,0 +1,45 @@
+// How long a track may go on without a strong detection. Each allowance grows
+// with the strong detections so far, so that one false detection soon fades.
+import type { Box } from '../types';
+import { clipToFrame, getArea } from './boxGeometry';
+import { RAISE_INFERENCE_COUNT } from './levelSmoother';
+import { predictBox, type Track } from './track';
+
+const WEAK_SUPPORT_MS_PER_STRONG_DETECTION = 1500;
+const MAX_WEAK_SUPPORT_MS = 15_000;
+const DRAW_MS_PER_STRONG_DETECTION = 100;
+const MAX_MISSED_DRAW_MS = 800;
+/** A missed track with less of its box in the frame than this has left it. */
+const MIN_SHARE_IN_FRAME = 0.75;
+
+/**
+ * The model sometimes reports part of a tracked road user as another one. The
+ * doubt ends by the time that a level can rise, so no warning is delayed.
+ */
+function isPossibleDuplicate(track: Track): boolean {
+  return track.startedOverlapped && track.strongCount < RAISE_INFERENCE_COUNT;
+}
+
+export function acceptsWeakDetections(track: Track, t: number): boolean {
+  const allowanceMs = Math.min(
+    track.strongCount * WEAK_SUPPORT_MS_PER_STRONG_DETECTION,
+    MAX_WEAK_SUPPORT_MS
+  );
+  return !isPossibleDuplicate(track) && t - track.lastStrongT <= allowanceMs;
+}
+
+/** The box to draw at `t`, or null when the track should not be drawn. */
+export function getVisibleBox(track: Track, t: number): Box | null {
+  if (isPossibleDuplicate(track)) return null;
+  if (track.isDetected) return track.box;
+
+  const allowanceMs = Math.min(
+    track.strongCount * DRAW_MS_PER_STRONG_DETECTION,
+    MAX_MISSED_DRAW_MS
+  );
+  if (t - track.lastSeenT > allowanceMs) return null;
+  const predicted = predictBox(track, t);
+  const visible = clipToFrame(predicted);
+  const minArea = MIN_SHARE_IN_FRAME * getArea(predicted);
+  return visible && getArea(visible) >= minArea ? visible : null;
+}
