@@ -18,17 +18,21 @@ export function useEnvironmentScan(orientation: Orientation) {
   });
   const [hasCameraError, setHasCameraError] = useState(false);
 
+  const isDone = state.status === 'done';
+
   const handleFrame = useCallback(
     async (frame: Frame) => {
+      if (isDone) {
+        return;
+      }
       setHasCameraError(false);
       const t = clock.getMonotonicTimeMs();
       const detections = await pipeline?.detect(frame);
       if (detections) {
-        const nextState = scan.addFrame(t, frame, detections);
-        setState(current => (current.status === 'done' ? current : nextState));
+        setState(scan.addFrame(t, frame, detections));
       }
     },
-    [clock, pipeline, scan]
+    [clock, isDone, pipeline, scan]
   );
   const handleCameraError = useCallback(() => setHasCameraError(true), []);
 

@@ -1,9 +1,13 @@
 // One road user's box. Green is thin and unlabelled; red is heavy and tinted.
-import { G, Rect, Text } from 'react-native-svg';
+// Each has its own Svg, because Android rasterises a whole Svg on any change.
+import { StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
 import { ROAD_USER_LABELS } from '@gapwise/shared/session/moments';
 import type { Detection } from '@gapwise/shared/types';
+import { LEVEL_RANK } from '@gapwise/shared/warnings/proximityLevel';
 import { usePalette } from '../../context/PaletteContext';
-import { FONTS } from '../../theme/metrics';
+import { FONTS, SPACE } from '../../theme/metrics';
+import AppText from '../AppText';
 
 interface RoadUserBoxProps {
   detection: Detection;
@@ -12,64 +16,82 @@ interface RoadUserBoxProps {
 }
 
 const STROKE_WIDTHS = { green: 1.5, yellow: 3, red: 6 };
-const LABEL = {
-  height: 22,
-  characterWidth: 7.6,
-  padding: 14,
-  fontSize: 13,
-  baseline: 15.5,
-};
+const CORNER_RADIUS = 6;
+const MAX_LABEL_WIDTH = 160;
 
 export default function RoadUserBox({
   detection: { box, cls, level, groupSize },
   frameWidth,
   frameHeight,
 }: RoadUserBoxProps) {
-  const palette = usePalette();
-  const color = palette[level];
+  const color = usePalette()[level];
+  const strokeWidth = STROKE_WIDTHS[level];
   const isGroup = groupSize > 1;
   const label = isGroup ? `Group ×${groupSize}` : ROAD_USER_LABELS[cls];
-  const x = box.x * frameWidth;
-  const y = box.y * frameHeight;
-  const labelWidth = label.length * LABEL.characterWidth + LABEL.padding;
-  const labelX = Math.min(x, frameWidth - labelWidth);
-  const labelY = Math.max(0, y - LABEL.height - STROKE_WIDTHS[level]);
+  const left = box.x * frameWidth;
+  const top = box.y * frameHeight;
+  const width = Math.max(strokeWidth, box.w * frameWidth);
+  const height = Math.max(strokeWidth, box.h * frameHeight);
+  const isNearRightEdge = left + MAX_LABEL_WIDTH > frameWidth;
 
   return (
-    <G testID="road-user-box" accessibilityLabel={`${label}, ${level}`}>
-      <Rect
-        x={x}
-        y={y}
-        width={box.w * frameWidth}
-        height={box.h * frameHeight}
-        rx={6}
-        stroke={color}
-        strokeWidth={STROKE_WIDTHS[level]}
-        fill={level === 'red' ? color : 'none'}
-        fillOpacity={0.16}
-      />
+    <View
+      accessible
+      role="img"
+      testID="road-user-box"
+      aria-label={`${label}, ${level}`}
+      style={[
+        styles.box,
+        { left, top, width, height, zIndex: LEVEL_RANK[level] },
+      ]}
+    >
+      <Svg width={width} height={height}>
+        <Rect
+          x={strokeWidth / 2}
+          y={strokeWidth / 2}
+          width={width - strokeWidth}
+          height={height - strokeWidth}
+          rx={CORNER_RADIUS}
+          stroke={color}
+          strokeWidth={strokeWidth}
+          fill={level === 'red' ? color : 'none'}
+          fillOpacity={0.16}
+        />
+      </Svg>
       {(isGroup || level !== 'green') && (
-        <>
-          <Rect
-            x={labelX}
-            y={labelY}
-            width={labelWidth}
-            height={LABEL.height}
-            rx={6}
-            fill={color}
-          />
-          <Text
-            x={labelX + labelWidth / 2}
-            y={labelY + LABEL.baseline}
-            textAnchor="middle"
-            fontFamily={FONTS.semiBold}
-            fontSize={LABEL.fontSize}
-            fill={palette.onLevel}
+        <View
+          style={[
+            styles.labelSlot,
+            isNearRightEdge ? styles.rightAligned : styles.leftAligned,
+            top < SPACE.xxl ? styles.inside : styles.above,
+          ]}
+        >
+          <AppText
+            variant="detail"
+            color="onLevel"
+            numberOfLines={1}
+            style={[styles.label, { backgroundColor: color }]}
           >
             {label}
-          </Text>
-        </>
+          </AppText>
+        </View>
       )}
-    </G>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  box: { position: 'absolute' },
+  labelSlot: { position: 'absolute', width: MAX_LABEL_WIDTH },
+  leftAligned: { left: 0, alignItems: 'flex-start' },
+  rightAligned: { right: 0, alignItems: 'flex-end' },
+  above: { bottom: '100%', paddingBottom: 2 },
+  inside: { top: 0 },
+  label: {
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 2,
+    borderRadius: CORNER_RADIUS,
+    overflow: 'hidden',
+    fontFamily: FONTS.semiBold,
+  },
+});

@@ -30,7 +30,7 @@ export default function ScanView({
   return (
     <>
       <Camera
-        isActive={isForeground && state.status !== 'done'}
+        isActive={isForeground}
         onFrame={scan.handleFrame}
         onError={scan.handleCameraError}
       />
