@@ -19,6 +19,8 @@ export async function loadSampleHistory(
   )) {
     await repository.deleteSession(id);
   }
+  // The ids are reused below, so their old rows must leave the index first.
+  await repository.listSessions();
 
   for (let index = 0; index < sessionCount; index++) {
     const isNight = index % 5 === 2;

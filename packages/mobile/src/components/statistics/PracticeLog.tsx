@@ -1,5 +1,5 @@
 // The figures and charts over the saved sessions, and then their list.
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { isSameLearner, listLearners } from '@gapwise/shared/session/learners';
 import type { LogEntry } from '@gapwise/shared/session/logEntry';
@@ -19,6 +19,8 @@ interface PracticeLogProps {
 }
 
 export default function PracticeLog({ allEntries }: PracticeLogProps) {
+  const listRef = useRef<FlatList<LogEntry>>(null);
+  const listOffsetRef = useRef(0);
   const [chosenLearner, setChosenLearner] = useState<string>();
   const learners = useMemo(() => listLearners(allEntries), [allEntries]);
   const hasFilter = learners.length >= 2;
@@ -32,11 +34,18 @@ export default function PracticeLog({ allEntries }: PracticeLogProps) {
 
   return (
     <FlatList
+      ref={listRef}
       data={entries}
       renderItem={({ item }) => <SessionRow entry={item} />}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <View style={styles.header}>
+        <View
+          style={styles.header}
+          onLayout={({ nativeEvent }) => {
+            // The margin keeps the list's heading in view.
+            listOffsetRef.current = nativeEvent.layout.height - SPACE.xxl;
+          }}
+        >
           {hasFilter && (
             <LearnerFilter
               learners={learners}
@@ -44,7 +53,12 @@ export default function PracticeLog({ allEntries }: PracticeLogProps) {
               onSelect={setChosenLearner}
             />
           )}
-          <SessionCounter count={entries.length} />
+          <SessionCounter
+            count={entries.length}
+            onShowList={() =>
+              listRef.current?.scrollToOffset({ offset: listOffsetRef.current })
+            }
+          />
           <RedEventsChart entries={entries} />
           <PracticeTotals
             entries={entries}

@@ -1,9 +1,5 @@
 // Total hours, night hours and distance, with progress towards the goals.
-import {
-  formatDistance,
-  formatDuration,
-  formatHours,
-} from '@gapwise/shared/session/format';
+import { formatDistance, formatHours } from '@gapwise/shared/session/format';
 import type { LogEntry } from '@gapwise/shared/session/logEntry';
 import { computeTotals } from '@gapwise/shared/session/practiceLog';
 import { useSettings } from '../../hooks/useSettings';
@@ -39,7 +35,7 @@ export default function PracticeTotals({
     const valueText =
       fraction >= 1
         ? `${goalHours} h reached`
-        : `${formatDuration(drivenSec)} of ${goalHours} h`;
+        : `${formatHours(drivenSec)} of ${goalHours} h`;
     return (
       <ProgressBar label={label} valueText={valueText} fraction={fraction} />
     );

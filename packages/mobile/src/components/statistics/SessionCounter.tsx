@@ -5,23 +5,37 @@ import { useHistory } from '../../context/AppContext';
 import AppText from '../AppText';
 import Notice from '../Notice';
 import Row from '../Row';
+import Touchable from '../Touchable';
 
 interface SessionCounterProps {
   count: number;
+  onShowList?(): void;
 }
 
-export default function SessionCounter({ count }: SessionCounterProps) {
+export default function SessionCounter({
+  count,
+  onShowList,
+}: SessionCounterProps) {
   const unreadableCount = useHistory(state => state.unreadableCount);
   const loadHistory = useHistory(state => state.loadHistory);
   return (
     <>
-      <Row accessible gap="sm" style={styles.counter}>
-        <AppText variant="largeFigure" testID="session-count">
-          {formatInteger(count)}
-        </AppText>
-        <AppText variant="row" color="secondaryText">
-          {count === 1 ? 'saved session' : 'saved sessions'}
-        </AppText>
+      <Row>
+        <Row accessible gap="sm" style={styles.counter}>
+          <AppText variant="largeFigure" testID="session-count">
+            {formatInteger(count)}
+          </AppText>
+          <AppText variant="row" color="secondaryText">
+            {count === 1 ? 'saved session' : 'saved sessions'}
+          </AppText>
+        </Row>
+        {onShowList && (
+          <Touchable style={styles.link} onPress={onShowList}>
+            <AppText variant="strong" color="accentText">
+              See list
+            </AppText>
+          </Touchable>
+        )}
       </Row>
       {unreadableCount > 0 && (
         <Notice
@@ -35,5 +49,6 @@ export default function SessionCounter({ count }: SessionCounterProps) {
 }
 
 const styles = StyleSheet.create({
-  counter: { flexWrap: 'wrap', alignItems: 'baseline' },
+  counter: { flex: 1, flexWrap: 'wrap', alignItems: 'baseline', rowGap: 0 },
+  link: { justifyContent: 'center' },
 });
