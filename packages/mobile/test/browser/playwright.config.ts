@@ -8,6 +8,12 @@ const REAL_MODEL_PORT = 5192;
 const SCRIPTED_CONFIG = '--config test/browser/entry/vite.config.mts';
 const packageDirectory = path.resolve(__dirname, '../..');
 
+export const SCRIPTED_SERVER = {
+  command: `vite build ${SCRIPTED_CONFIG} && vite preview ${SCRIPTED_CONFIG} --port ${SCRIPTED_PORT} --strictPort`,
+  cwd: packageDirectory,
+  port: SCRIPTED_PORT,
+};
+
 export default defineConfig({
   forbidOnly: true,
   reporter: 'list',
@@ -37,11 +43,7 @@ export default defineConfig({
     },
   ],
   webServer: [
-    {
-      command: `vite build ${SCRIPTED_CONFIG} && vite preview ${SCRIPTED_CONFIG} --port ${SCRIPTED_PORT} --strictPort`,
-      cwd: packageDirectory,
-      port: SCRIPTED_PORT,
-    },
+    SCRIPTED_SERVER,
     {
       command: `npm run dev -- --port ${REAL_MODEL_PORT} --strictPort`,
       cwd: packageDirectory,

@@ -30,8 +30,8 @@ export default function RoadUserBox({
   const label = isGroup ? `Group ×${groupSize}` : ROAD_USER_LABELS[cls];
   const left = box.x * frameWidth;
   const top = box.y * frameHeight;
-  const width = Math.max(strokeWidth, box.w * frameWidth);
-  const height = Math.max(strokeWidth, box.h * frameHeight);
+  const width = Math.max(strokeWidth, Math.round(box.w * frameWidth));
+  const height = Math.max(strokeWidth, Math.round(box.h * frameHeight));
   const isNearRightEdge = left + MAX_LABEL_WIDTH > frameWidth;
 
   return (
