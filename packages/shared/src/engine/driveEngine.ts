@@ -42,9 +42,11 @@ export interface DriveOptions {
 }
 
 export interface Inference {
+  /** When the frame arrived. */
   t: number;
   detections: readonly RawDetection[];
   camera: CameraGeometry;
+  /** Absent for a trace, which has no pixels; the view then counts as clear. */
   view?: ViewQuality;
 }
 
@@ -69,6 +71,7 @@ export interface DriveStatus {
 
 /** Every `t` is milliseconds from the start of the drive, pauses included. */
 export interface DriveEngine {
+  /** Ignores an inference that is out of order or that arrives in a pause. */
   processInference(inference: Inference): InferenceResult;
   processFix(t: number, fix: LocationFix): void;
   pause(t: number): void;
@@ -97,7 +100,8 @@ export function createDriveEngine(options: DriveOptions): DriveEngine {
   const eventLog = createEventLog();
   const watchLog = createWatchLog(STALL_TIMEOUT_MS);
   let lastResult = EMPTY_RESULT;
-  let lastInferenceT = 0;
+  // Of the latest inference or resume. An older inference is out of date.
+  let latestT = 0;
   let maskUsed = false;
 
   function getEgoMotion(t: number): EgoMotion {
@@ -140,16 +144,12 @@ export function createDriveEngine(options: DriveOptions): DriveEngine {
     processInference(inference) {
       const { t, view } = inference;
       const pipelineState = pipelineMonitor.getState(t);
-      if (
-        pipelineState === 'paused' ||
-        !Number.isFinite(t) ||
-        t < lastInferenceT
-      ) {
+      if (pipelineState === 'paused' || !Number.isFinite(t) || t < latestT) {
         return { ...lastResult, shouldAlert: false };
       }
       if (pipelineState === 'stalled') scene.clear();
       pipelineMonitor.recordInference(t);
-      lastInferenceT = t;
+      latestT = t;
       lastResult = evaluateInference(inference);
 
       if (view) viewMonitor.update(t, view);
@@ -168,7 +168,11 @@ export function createDriveEngine(options: DriveOptions): DriveEngine {
       viewMonitor.reset();
       lastResult = EMPTY_RESULT;
     },
-    resume: pipelineMonitor.resume,
+    resume(t) {
+      if (pipelineMonitor.getState(t) !== 'paused') return;
+      pipelineMonitor.resume(t);
+      latestT = Math.max(latestT, t);
+    },
     getStatus(t, cameraState) {
       const pipelineState = pipelineMonitor.getState(t);
       const { detections, level, gapSec } =
@@ -186,7 +190,7 @@ export function createDriveEngine(options: DriveOptions): DriveEngine {
       };
     },
     buildSession(t) {
-      const endT = Math.round(Math.max(t, lastInferenceT));
+      const endT = Math.round(Math.max(t, latestT));
       const session = {
         id: options.id,
         startedAt: new Date(options.startedAtMs).toISOString(),

@@ -47,7 +47,6 @@ export function createPipelineMonitor(): PipelineMonitor {
       lastInferenceT = null;
     },
     resume(t) {
-      if (!isPaused) return;
       isPaused = false;
       startT = t;
     },

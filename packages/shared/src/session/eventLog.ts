@@ -1,6 +1,7 @@
 // Counts a drive's warning events, and stores the first MAX_STORED_EVENTS.
 import { roundToTenth } from '../spacing/estimators';
 import { STANDSTILL_SPEED_KMH } from '../speed/limits';
+import { isAtLeast } from '../warnings/tolerance';
 import {
   MAX_STORED_EVENTS,
   type Session,
@@ -20,7 +21,8 @@ export interface EventLog {
 }
 
 function getRedCause({ speedKmh, position }: WarningEvent) {
-  if (speedKmh !== null && speedKmh < STANDSTILL_SPEED_KMH) return 'stopped';
+  if (speedKmh !== null && !isAtLeast(speedKmh, STANDSTILL_SPEED_KMH))
+    return 'stopped';
   return position === 'ahead' ? 'inPath' : 'roadside';
 }
 

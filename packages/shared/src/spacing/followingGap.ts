@@ -7,7 +7,7 @@ import { getSmoothingWeight, roundToTenth } from './estimators';
 import { hasEnteredLane, isStillInLane } from './lane';
 import { PATH_HALF_WIDTH_M } from './path';
 
-const MIN_GAP_SPEED_MPS = 20 / KMH_PER_MPS;
+export const MIN_GAP_SPEED_MPS = 20 / KMH_PER_MPS;
 /** Further away, a box is only a few pixels high. */
 const MAX_RANGE_M = 80;
 /** Roofs are level with the horizon. A box that starts lower is our bonnet. */

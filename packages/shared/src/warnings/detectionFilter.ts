@@ -6,6 +6,8 @@ import { isAtLeast, isAtMost } from './tolerance';
 
 const MAX_MASKED_SHARE = 0.6;
 const BOTTOM_STRIP_TOP = 0.92;
+/** Less than a pixel. Range divides by the sides of a box. */
+const MIN_BOX_SIDE = 0.001;
 
 /** The share of the area of `box` that lies on masked cells. */
 function getMaskedShare(box: Box, mask: EnvironmentMask): number {
@@ -39,7 +41,8 @@ export function filterDetections(
   const usableDetections: RawDetection[] = [];
   for (const { cls, score, box: unclippedBox } of detections) {
     const box = clipToFrame(unclippedBox);
-    if (box !== null && Number.isFinite(score) && !isOnOwnCar(box, mask)) {
+    if (box === null || Math.min(box.w, box.h) < MIN_BOX_SIDE) continue;
+    if (Number.isFinite(score) && !isOnOwnCar(box, mask)) {
       usableDetections.push({ cls, score, box });
     }
   }

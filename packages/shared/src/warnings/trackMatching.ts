@@ -15,6 +15,8 @@ const MIN_IOU = 0.3;
 /** Limits on `getDistance`, for detections over and under the threshold. */
 const MAX_STRONG_DISTANCE = 1;
 const MAX_WEAK_DISTANCE = 0.7;
+/** A weak box much taller than expected includes scenery, such as a tree. */
+const MAX_WEAK_HEIGHT_RATIO = 1.3;
 const WEAK_DETECTION_COST = 0.3;
 const COST_PER_MISSED_SEC = 1;
 /** A track seen once has no velocity of its own, so its prediction is poor. */
@@ -73,6 +75,7 @@ function getMatchCost(
   box: Box,
   isStrong: boolean
 ): number | null {
+  if (!isStrong && box.h > MAX_WEAK_HEIGHT_RATIO * region.box.h) return null;
   const distance = getDistance(region, box);
   const iou = getIou(region.box, box);
   const isMatch =

@@ -1,0 +1,44 @@
+import { mergeRiders } from '../../src/warnings/riders';
+import { createDetection, startTestDrive } from '../engine/testDrive';
+
+const BICYCLE = createDetection(
+  'bicycle',
+  { x: 0.375, y: 0.625, w: 0.125, h: 0.125 },
+  0.4
+);
+const RIDER = createDetection(
+  'person',
+  { x: 0.4, y: 0.5, w: 0.07, h: 0.22 },
+  0.7
+);
+
+it.each(['bicycle', 'motorcycle'] as const)(
+  'makes a rider and their %s one road user',
+  cls => {
+    expect(mergeRiders([RIDER, { ...BICYCLE, cls }])).toEqual([
+      { cls, score: 0.7, box: { x: 0.375, y: 0.5, w: 0.125, h: 0.25 } },
+    ]);
+  }
+);
+
+it('includes a passenger', () => {
+  const passenger = { ...RIDER, box: { ...RIDER.box, x: 0.42 } };
+  expect(mergeRiders([RIDER, passenger, BICYCLE])).toHaveLength(1);
+});
+
+it.each([
+  ['beside it', { x: 0.5 }],
+  ['much nearer than it', { y: 0.45, h: 0.4 }],
+  ['much further than it', { y: 0.58, h: 0.05 }],
+])('keeps a pedestrian who is %s apart from a bicycle', (_, box) => {
+  const pedestrian = { ...RIDER, box: { ...RIDER.box, ...box } };
+  expect(mergeRiders([pedestrian, BICYCLE])).toEqual([pedestrian, BICYCLE]);
+});
+
+it('keeps a cyclist one bicycle while the model finds only the rider', () => {
+  const drive = startTestDrive();
+  drive.repeatInference(5, [RIDER, BICYCLE]);
+  expect(drive.repeatInference(5, [RIDER]).detections).toMatchObject([
+    { trackId: 1, cls: 'bicycle' },
+  ]);
+});

@@ -1,0 +1,26 @@
+// Whole scenarios in metres and km/h are in the tools package's tests.
+import { createRoadUser, RED_CAR, startTestDrive } from '../engine/testDrive';
+
+const PERSON_AHEAD = createRoadUser('person', 0.35);
+const PERSON_BESIDE = createRoadUser('person', 0.35, 0.85);
+
+it.each([
+  ['a person close ahead', 5, 'red', PERSON_AHEAD],
+  ['a person close ahead', 4.9, 'yellow', PERSON_AHEAD],
+  ['a person beside the path', 30, 'yellow', PERSON_BESIDE],
+  ['a car 3 m ahead', 50, 'red', RED_CAR],
+  ['a car 3 m ahead', 6, 'yellow', RED_CAR],
+  ['a car 3 m ahead', 0, 'yellow', RED_CAR],
+])('%s at %d km/h is %s', (_, speedKmh, level, detection) => {
+  const drive = startTestDrive({ warningStyle: 'speed-aware' });
+  drive.reportSpeed(speedKmh);
+  drive.advanceTime(1000);
+  drive.reportSpeed(speedKmh);
+  expect(drive.repeatInference(15, [detection]).level).toBe(level);
+});
+
+it('follows the standard rule when the speed is unknown', () => {
+  const drive = startTestDrive({ warningStyle: 'speed-aware' });
+  drive.repeatInference(3, [PERSON_BESIDE]);
+  expect(drive.alertTimes).toEqual([300]);
+});
