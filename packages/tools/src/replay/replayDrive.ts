@@ -28,9 +28,9 @@ export interface ReplayResult {
 const IDLE_CAMERA = { isInferencePending: false, hasCameraError: false };
 
 export async function replayDrive(
-  inputs: AsyncIterable<DriveInput>,
+  inputs: AsyncIterable<DriveInput> | Iterable<DriveInput>,
   settings: ReplaySettings,
-  onFrame: (frame: ReplayFrame, input: DriveInput) => void | Promise<void>
+  onFrame?: (frame: ReplayFrame, input: DriveInput) => void | Promise<void>
 ): Promise<ReplayResult> {
   const engine = createDriveEngine({
     ...settings,
@@ -53,7 +53,7 @@ export async function replayDrive(
     });
     if (shouldAlert) alerts.push(t);
     const { speedKmh } = engine.getStatus(t, IDLE_CAMERA);
-    await onFrame({ t, banner: level, speedKmh, gapSec, detections }, input);
+    await onFrame?.({ t, banner: level, speedKmh, gapSec, detections }, input);
   }
   // A recording has no date, so the sun's position is unknown.
   return { alerts, session: { ...engine.buildSession(endT), nightSec: null } };
