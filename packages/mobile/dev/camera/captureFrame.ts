@@ -2,8 +2,8 @@
 import type { Frame } from '@gapwise/shared/types';
 import { sampleFrame } from '@gapwise/shared/vision/sampler';
 
-/** Larger pictures are scaled down first, to bound the cost of the readback. */
-const MAX_LONG_SIDE_PX = 960;
+/** The size of the frames that the app requests from an Android camera. */
+const MAX_LONG_SIDE_PX = 640;
 
 const canvas = new OffscreenCanvas(1, 1);
 const context = canvas.getContext('2d', { willReadFrequently: true })!;
@@ -21,6 +21,7 @@ export function captureFrame(
   canvas.width = Math.round(sourceWidth * scale);
   canvas.height = Math.round(sourceHeight * scale);
   const { width, height } = canvas;
+  context.imageSmoothingQuality = 'medium';
   context.drawImage(preview, 0, 0, width, height);
   const pixels = new Uint8Array(
     context.getImageData(0, 0, width, height).data.buffer

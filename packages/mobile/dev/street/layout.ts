@@ -37,7 +37,7 @@ export interface Staging {
 export const STAGING: Record<Orientation, Staging> = {
   landscape: {
     crossingRangeM: 16.8,
-    pedestrianSpacingM: 1.05,
+    pedestrianSpacingM: 1.15,
     stoppedRangeM: 4.7,
   },
   portrait: {

@@ -3,7 +3,7 @@
 import type { Staging } from './layout';
 import { getMotion, type SpeedProfile } from './speedProfile';
 
-const LOOP_DURATION_SEC = 33;
+export const LOOP_DURATION_SEC = 33;
 /** Both cars are stationary at this time, `stoppedRangeM` apart. */
 const QUEUE_TIME_SEC = 25;
 const CAMERA_TO_BUMPER_M = 1.7;

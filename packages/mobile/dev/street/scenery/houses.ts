@@ -49,13 +49,13 @@ const STYLES: HouseStyle[] = [
     wallColor: '#f0cf8e',
     shopColor: '#8a4549',
     storeyCount: 1,
-    hasAwning: true,
+    hasAwning: false,
   },
   {
     wallColor: '#f1e6d8',
     shopColor: '#4f7560',
     storeyCount: 2,
-    hasAwning: false,
+    hasAwning: true,
   },
   {
     wallColor: '#e5b5ac',

@@ -3,7 +3,7 @@ import { CROSSING_Z, KERB_X, MEDIAN_X, SECOND_SIGNAL_Z } from '../layout';
 import type { SceneObject } from '../rendering/sceneObject';
 import { createCircle, fillPolygons } from '../rendering/shapes';
 import { drawSprite, loadBitmap } from '../rendering/sprite';
-import type { Point, View } from '../rendering/view';
+import type { View } from '../rendering/view';
 import type { SignalColor } from '../script';
 import streetLampUrl from '../sprites/streetLamp.svg';
 import trafficSignalUrl from '../sprites/trafficSignal.svg';
@@ -11,29 +11,26 @@ import trafficSignalUrl from '../sprites/trafficSignal.svg';
 const LAMP_SPRITE = { bitmap: await loadBitmap(streetLampUrl), widthM: 3.2 };
 const SIGNAL_SPRITE = {
   bitmap: await loadBitmap(trafficSignalUrl),
-  widthM: 0.6,
+  widthM: 3,
 };
 
 const MEDIAN_CENTER_X = (MEDIAN_X[0] + MEDIAN_X[1]) / 2;
 const LAMP_POSITIONS_Z = [14, 34, 54, 74, 94];
-const SIGNAL_POSITIONS: Point[] = [
-  [KERB_X.right + 0.2, 0, CROSSING_Z[1] + 1],
-  [MEDIAN_CENTER_X, 0, CROSSING_Z[1] + 1.5],
-  [KERB_X.right + 0.2, 0, SECOND_SIGNAL_Z + 1],
-];
+const SIGNAL_POSITIONS_Z = [CROSSING_Z[1] + 11, SECOND_SIGNAL_Z + 4];
+const SIGNAL_CENTER_X = KERB_X.right - 1;
+const SIGNAL_LIGHT_X = SIGNAL_CENTER_X - 1.2;
 const SIGNAL_LIGHTS = {
-  red: { heightM: 3.56, color: '#ff5546' },
-  amber: { heightM: 3.25, color: '#ffbe3d' },
-  green: { heightM: 2.94, color: '#43f0a8' },
+  red: { heightM: 5.66, color: '#ff5546' },
+  amber: { heightM: 5.35, color: '#ffbe3d' },
+  green: { heightM: 5.04, color: '#43f0a8' },
 };
 
-function drawSignal(view: View, base: Point, signalColor: SignalColor) {
-  const [x, , z] = base;
+function drawSignal(view: View, z: number, signalColor: SignalColor) {
   const { heightM, color } = SIGNAL_LIGHTS[signalColor];
   const createLight = (radiusM: number) => [
-    createCircle(radiusM, (u, v) => [x + u, heightM + v, z]),
+    createCircle(radiusM, (u, v) => [SIGNAL_LIGHT_X + u, heightM + v, z]),
   ];
-  drawSprite(view, SIGNAL_SPRITE, base);
+  drawSprite(view, SIGNAL_SPRITE, [SIGNAL_CENTER_X, 0, z]);
   fillPolygons(view, createLight(0.2), `${color}44`);
   fillPolygons(view, createLight(0.115), color);
 }
@@ -44,8 +41,8 @@ export const LAMP_OBJECTS = LAMP_POSITIONS_Z.map((z): SceneObject => ({
 }));
 
 export function createSignalObjects(signalColor: SignalColor): SceneObject[] {
-  return SIGNAL_POSITIONS.map(base => ({
-    z: base[2],
-    draw: view => drawSignal(view, base, signalColor),
+  return SIGNAL_POSITIONS_Z.map(z => ({
+    z,
+    draw: view => drawSignal(view, z, signalColor),
   }));
 }

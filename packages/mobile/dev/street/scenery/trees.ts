@@ -20,9 +20,15 @@ const SUNLIT_LEAF_COLORS = ['#b9cf6a', '#9cc572', '#d6cc68'];
 const TRUNK_PATH =
   'M-.17 0Q-.09-.4-.1-2.4L-.8-4-.7-4.05-.03-2.8.05-4.4.15-4.4.13-2.9.8-3.9.88-3.85.11-2.4Q.09-.4.17 0Z';
 
+// The right side starts far from the crossing, because the model takes a crown
+// directly above a pedestrian for part of one much taller person.
 const POSITIONS: Point[] = [
-  ...[10, 38, 50, 62, 74, 86, 98].map((z): Point => [KERB_X.right + 1, 0, z]),
-  ...[12, 30, 45, 60, 75, 90, 104].map((z): Point => [KERB_X.left - 1, 0, z]),
+  ...[48, 61, 74, 87, 99].map((z): Point => [KERB_X.right + 1, 0, z]),
+  ...[6, 20, 34, 47, 61, 75, 89, 103].map((z): Point => [
+    KERB_X.left - 1,
+    0,
+    z,
+  ]),
 ];
 
 const getRandom = createRandomGenerator(7);
@@ -70,7 +76,7 @@ function createTreeSprite(sunlitColor: string): Sprite {
   const context = canvas.getContext('2d')!;
   context.translate(canvas.width / 2, canvas.height);
   context.scale(PIXELS_PER_METRE, PIXELS_PER_METRE);
-  context.fillStyle = '#5b4a41';
+  context.fillStyle = '#93806f';
   context.fill(new Path2D(TRUNK_PATH));
   for (let index = 0; index < CLUSTER_COUNT; index++) {
     paintLeafCluster(context, sunlitColor);

@@ -25,7 +25,7 @@ const FIGURE_HEIGHT_M = 1.75;
 /** Slimmer figures are only a few pixels wide in the model's input. */
 const FIGURE_WIDTH_SCALE = 1.15;
 /** Distance covered in one walk cycle of two steps. */
-const STRIDE_LENGTH_M = 1.25;
+const STRIDE_LENGTH_M = 1.1;
 
 const OUTFITS = [
   {
@@ -59,7 +59,7 @@ const OUTFITS = [
     heightM: 1.7,
     torso: JACKET,
     hair: LONG_HAIR,
-    topColor: '#1f6b63',
+    topColor: '#6b3f86',
     trouserColor: '#2c3140',
     skinColor: '#cf9870',
     hairColor: '#1e1815',
@@ -99,10 +99,10 @@ function drawLimb(
 
 function createLeg(phaseRad: number, color: string): Segment[] {
   // The knee bends most while the leg swings forwards.
-  const kneeBendRad = 0.08 + 0.75 * Math.max(0, Math.cos(phaseRad + 0.5)) ** 2;
+  const kneeBendRad = 0.08 + 0.6 * Math.max(0, Math.cos(phaseRad + 0.5)) ** 2;
   return [
     {
-      angleRad: 0.07 + 0.27 * Math.sin(phaseRad),
+      angleRad: 0.09 + 0.24 * Math.sin(phaseRad),
       lengthM: 0.43,
       widthM: 0.165,
       color,
@@ -150,10 +150,10 @@ function drawFigure(
     -1.4,
     createArm(phaseRad, darkenColor(topColor, 0.35), skinColor)
   );
-  drawLimb(context, -0.05, -0.9, createLeg(oppositePhaseRad, trouserColor));
+  drawLimb(context, -0.03, -0.9, createLeg(oppositePhaseRad, trouserColor));
   drawLimb(
     context,
-    0.06,
+    0.04,
     -0.9,
     createLeg(phaseRad, lightenColor(trouserColor, 0.07))
   );
@@ -173,7 +173,8 @@ export function createPedestrianObject(
   { x, z }: { x: number; z: number },
   index: number
 ): SceneObject {
-  const phaseRad = (-2 * Math.PI * x) / STRIDE_LENGTH_M;
+  // The index keeps the group from walking in step.
+  const phaseRad = 2 * index - (2 * Math.PI * x) / STRIDE_LENGTH_M;
   const shadow = createCircle(0.42, (u, v) => [
     x + 0.35 + u + v,
     0,
