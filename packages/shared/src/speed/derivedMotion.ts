@@ -8,7 +8,7 @@ import {
 } from './limits';
 
 /** Drift is often straight over fewer segments than this. */
-const MIN_MOVEMENT_SEGMENT_COUNT = 4;
+const MIN_MOVEMENT_SEGMENT_COUNT = 5;
 /** Displacement divided by path length. A quarter circle scores 0.9. */
 const MIN_STRAIGHTNESS = 0.85;
 /** A displacement of this multiple of the accuracy need not be straight. */

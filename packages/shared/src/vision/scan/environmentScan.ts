@@ -81,7 +81,7 @@ function advanceAttempt(
 export function createEnvironmentScan(): EnvironmentScan {
   let attempt: Attempt | null = null;
   let previousFrame: { t: number; width: number } | null = null;
-  let disturbanceStartT: number | null = null;
+  let disturbance: { startT: number; reason: Disturbance } | null = null;
   let restart: { t: number; reason: Disturbance } | null = null;
   let cells: boolean[] | null = null;
 
@@ -95,8 +95,8 @@ export function createEnvironmentScan(): EnvironmentScan {
   }
 
   function recordDisturbance(t: number, reason: Disturbance): void {
-    disturbanceStartT ??= t;
-    if (t - disturbanceStartT < MIN_DISTURBANCE_MS) return;
+    if (disturbance?.reason !== reason) disturbance = { startT: t, reason };
+    if (t - disturbance.startT < MIN_DISTURBANCE_MS) return;
     attempt = null;
     restart = { t, reason };
   }
@@ -129,7 +129,7 @@ export function createEnvironmentScan(): EnvironmentScan {
       recordDisturbance(t, 'moving');
       return;
     }
-    disturbanceStartT = null;
+    disturbance = null;
     cells = advanceAttempt(attempt, t, frame, detections);
   }
 

@@ -4,6 +4,8 @@ import type { Box, Frame } from '../../types';
 import { getIntersectionArea } from '../../warnings/boxGeometry';
 import { getMedian, getQuantile } from './statistics';
 
+/** Below this the bonnet and the lane lines look still in a moving car. */
+const COMPARED_HEIGHT = 0.7;
 const BLOCKS_PER_SIDE = 12;
 const SAMPLES_PER_BLOCK_SIDE = 5;
 const SAMPLES_PER_BLOCK = SAMPLES_PER_BLOCK_SIDE ** 2;
@@ -21,9 +23,10 @@ const BLOCK_BOUNDS: Box[] = Array.from(
   { length: BLOCKS_PER_SIDE ** 2 },
   (_, index) => ({
     x: (index % BLOCKS_PER_SIDE) / BLOCKS_PER_SIDE,
-    y: Math.floor(index / BLOCKS_PER_SIDE) / BLOCKS_PER_SIDE,
+    y:
+      (COMPARED_HEIGHT * Math.floor(index / BLOCKS_PER_SIDE)) / BLOCKS_PER_SIDE,
     w: 1 / BLOCKS_PER_SIDE,
-    h: 1 / BLOCKS_PER_SIDE,
+    h: COMPARED_HEIGHT / BLOCKS_PER_SIDE,
   })
 );
 
@@ -44,7 +47,7 @@ function sampleBlock(
 ): Float32Array {
   const samples = new Float32Array(SAMPLES_PER_BLOCK);
   const stepX = width / SAMPLES_PER_SIDE;
-  const stepY = height / SAMPLES_PER_SIDE;
+  const stepY = (COMPARED_HEIGHT * height) / SAMPLES_PER_SIDE;
   const right = Math.floor(stepX / 2) * 4;
   const down = Math.floor(stepY / 2) * width * 4;
   for (let y = 0, sampleIndex = 0; y < SAMPLES_PER_BLOCK_SIDE; y++) {
