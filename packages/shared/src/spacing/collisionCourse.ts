@@ -18,6 +18,8 @@ const MAX_TIME_TO_ENTER_SEC = 1.5;
 const MIN_SIDE_VIEW_ASPECT = 1.8;
 /** Only crossing traffic enters from beyond the next lane or the kerb. */
 const MAX_ENTERING_CLEARANCE_M = 2.5;
+/** Someone this near the path is already inside our lane. */
+const MAX_CROSSING_CLEARANCE_M = 0.85;
 
 /** A road user's own movement along the road. */
 export type TravelDirection = 'same' | 'none' | 'oncoming';
@@ -55,15 +57,26 @@ function isMovingIntoPath(
   );
 }
 
-/** The span when the range is zero, if the sideways speeds stay as they are. */
-function predictContactSpan({
-  footprint,
-  motion,
-  timeToContactSec,
-}: Approach): Span {
+/** Where the road user may be when the range is zero. */
+function predictContactSpan(
+  { isVehicle, footprint, motion, timeToContactSec }: Approach,
+  path: Path
+): Span {
+  const leftM = footprint.leftM + motion.leftEdgeSpeedMps * timeToContactSec;
+  const rightM = footprint.rightM + motion.rightEdgeSpeedMps * timeToContactSec;
+  const clearanceM = -Math.min(
+    getOverlapM(footprint, path.centerM),
+    getOverlapM(footprint, path.centerM + path.bendM)
+  );
+  if (isVehicle || clearanceM > MAX_CROSSING_CLEARANCE_M)
+    return { leftM, rightM };
+
+  // Someone who is crossing may stop anywhere on the way. Standing still, they
+  // would drift only with the mount's heading and the car's turning.
+  const driftM = -path.centerM - 2 * path.bendM;
   return {
-    leftM: footprint.leftM + motion.leftEdgeSpeedMps * timeToContactSec,
-    rightM: footprint.rightM + motion.rightEdgeSpeedMps * timeToContactSec,
+    leftM: Math.min(leftM, footprint.leftM + driftM),
+    rightM: Math.max(rightM, footprint.rightM + driftM),
   };
 }
 
@@ -78,7 +91,7 @@ export function isOnCollisionCourse(approach: Approach, path: Path): boolean {
   const isInBothPaths = isInCurvedPath && straightOverlapM > minOverlapM;
 
   // On a bend, extrapolating in a straight line overshoots by `bendM`.
-  const contactSpan = predictContactSpan(approach);
+  const contactSpan = predictContactSpan(approach, path);
   const hitsIfStraight = getOverlapM(contactSpan, 0) > minOverlapM;
   const hitsIfCurved = getOverlapM(contactSpan, -path.bendM) > minOverlapM;
 

@@ -16,7 +16,8 @@ import {
 import type { AngularBox } from './projection';
 
 const VEHICLE_WIDTH_M = 1.8;
-const VEHICLE_LENGTH_M = 4;
+const CAR_LENGTH_M = 4;
+const HEAVY_VEHICLE_LENGTH_M = 8;
 const ADULT_HEIGHT_M = 1.7;
 const CHILD_HEIGHT_M = 1.1;
 /** Nearer than this, the bonnet or the frame may hide a vehicle's wheels. */
@@ -63,6 +64,7 @@ export interface Footprint {
 export interface SizeEvidence {
   vehicleShape: RunningMean;
   vehicleWidthM: RunningMean;
+  vehicleLengthM: RunningMean;
   personHeightM: RunningMean;
 }
 
@@ -78,6 +80,7 @@ export function createSizeEvidence(cls: RoadUserClass): SizeEvidence {
       weight: 0,
       maxWeight: 5,
     },
+    vehicleLengthM: { value: CAR_LENGTH_M, weight: 0, maxWeight: 20 },
     personHeightM: { value: ADULT_HEIGHT_M, weight: 1, maxWeight: 10 },
   };
 }
@@ -88,10 +91,16 @@ function locateVehicle(
   size: SizeEvidence,
   heading: number
 ): Footprint {
+  // A mean, so that a change of class does not look like movement.
+  addToMean(
+    size.vehicleLengthM,
+    cls === 'car' ? CAR_LENGTH_M : HEAVY_VEHICLE_LENGTH_M
+  );
   // Off to one side, the box includes the vehicle's side, and its inner edge is
   // the far corner, one vehicle length deeper than the rear.
-  const leftSideM = Math.max(0, box.left - heading) * VEHICLE_LENGTH_M;
-  const rightSideM = Math.max(0, heading - box.right) * VEHICLE_LENGTH_M;
+  const leftSideM = Math.max(0, box.left - heading) * size.vehicleLengthM.value;
+  const rightSideM =
+    Math.max(0, heading - box.right) * size.vehicleLengthM.value;
   const sideM = leftSideM + rightSideM;
 
   const heights = cls === 'car' ? CAR_HEIGHTS : HEAVY_VEHICLE_HEIGHTS;

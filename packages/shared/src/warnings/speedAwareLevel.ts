@@ -1,6 +1,7 @@
 // The speed-aware warning rule: red for what the car is about to reach, and no
 // more than yellow for what is only near.
 import { isShortGap } from '../spacing/followingGap';
+import { hasEnteredLane } from '../spacing/lane';
 import type { Spacing } from '../spacing/spacing';
 import { STANDSTILL_SPEED_MPS } from '../speed/limits';
 import type { WarningLevel } from '../types';
@@ -48,7 +49,7 @@ function isCloseAhead(
   if (isVulnerable(track.cls)) return true;
 
   const { closingSpeedMps, rangeM } = spacing;
-  if (!isShortGap(rangeM / speedMps)) return false;
+  if (!hasEnteredLane(spacing) || !isShortGap(rangeM / speedMps)) return false;
   return closingSpeedMps === null
     ? previousLevel === 'red' || track.box.w >= FRAME_FILLING_WIDTH
     : closingSpeedMps > -MIN_PULLING_AWAY_MPS;

@@ -6,5 +6,7 @@ export interface DriveInput {
   t: number;
   fix?: LocationFix | null;
   inference?: Omit<Inference, 't'> | null;
+  /** The classes of detections that were left out of `inference`. */
+  ignoredClasses?: string[];
   truth?: unknown;
 }

@@ -38,7 +38,12 @@ function createChoiceOption(
 async function replayFile(path: string, options: ReplayOptions): Promise<void> {
   const isTrace = TRACE_EXTENSION.test(path);
   // Output is streamed, so a bad line must be found before any is written.
-  if (isTrace) await validateTrace(path);
+  const ignoredClasses = isTrace ? await validateTrace(path) : [];
+  if (ignoredClasses.length > 0) {
+    console.error(
+      `${path}: ignoring classes that are not road users: ${JSON.stringify(ignoredClasses)}`
+    );
+  }
 
   const reporter = options.json
     ? createJsonReporter(process.stdout)

@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import { assertReadableFile } from '../cli/assertReadableFile';
 import { InputError } from '../cli/inputError';
 import type { DriveInput } from './driveInput';
-import { DEFAULT_CAMERA, traceLineSchema } from './traceSchema';
+import { DEFAULT_CAMERA, isRoadUser, traceLineSchema } from './traceSchema';
 
 function parseJson(text: string, location: string): unknown {
   try {
@@ -62,13 +62,27 @@ export async function* readTrace(path: string): AsyncGenerator<DriveInput> {
       lastInferenceT = t;
     }
     isEmpty = false;
-    yield { t, fix, inference: detections && { detections, camera }, truth };
+    yield {
+      t,
+      fix,
+      inference: detections && {
+        detections: detections.filter(isRoadUser),
+        camera,
+      },
+      ignoredClasses: detections
+        ?.filter(detection => !isRoadUser(detection))
+        .map(({ cls }) => cls),
+      truth,
+    };
   }
   if (isEmpty) throw new InputError(`${path}: has no fixes or detections`);
 }
 
-/** Reads the whole trace, and throws what `readTrace` would throw. */
-export async function validateTrace(path: string): Promise<void> {
-  const inputs = readTrace(path);
-  while (!(await inputs.next()).done);
+/** Reads the whole trace, throwing as `readTrace` does. Returns the ignored classes. */
+export async function validateTrace(path: string): Promise<string[]> {
+  const allIgnoredClasses = new Set<string>();
+  for await (const { ignoredClasses } of readTrace(path)) {
+    ignoredClasses?.forEach(cls => allIgnoredClasses.add(cls));
+  }
+  return [...allIgnoredClasses];
 }

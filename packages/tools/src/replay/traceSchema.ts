@@ -47,7 +47,7 @@ const detectionSchema = v.object(
   describeObjectIssue
 );
 
-function isRoadUser(
+export function isRoadUser(
   detection: v.InferOutput<typeof detectionSchema>
 ): detection is RawDetection {
   return ROAD_USER_CLASSES.some(cls => cls === detection.cls);
@@ -58,8 +58,7 @@ const detectionsSchema = v.pipe(
   v.maxLength(
     MAX_DETECTIONS_PER_LINE,
     `must hold at most ${MAX_DETECTIONS_PER_LINE} items`
-  ),
-  v.transform(detections => detections.filter(isRoadUser))
+  )
 );
 
 export const DEFAULT_CAMERA = { aspect: 1.7778, fovDeg: 67.3 };

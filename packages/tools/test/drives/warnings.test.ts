@@ -19,6 +19,7 @@ it.each([
   ['stopped car on a 150 m bend, 50 km/h', 1.4],
   ['lead brakes at 6 m/s² from a 2 s gap, 54 km/h', 1.2],
   ['child steps out 17 m ahead, 30 km/h', 1.3],
+  ['child runs out 25 m ahead and stops, 30 km/h', 1.8],
   ['car crosses from a side road, 40 km/h', 1.5],
 ] as const)('%s: the beep leaves at least %d s', async (name, minSec) => {
   for (const timeSec of await measureWarningTimes(HAZARD_SCENARIOS[name], 20)) {

@@ -36,10 +36,11 @@ it('applies a camera line to the inferences after it', async () => {
 });
 
 it('ignores a class that is not a road user', async () => {
-  const [{ inference }] = await parseTrace(
+  const [{ inference, ignoredClasses }] = await parseTrace(
     createCarLine(0).replace('car', 'dog')
   );
   expect(inference?.detections).toEqual([]);
+  expect(ignoredClasses).toEqual(['dog']);
 });
 
 it('accepts a fix that is out of order', async () => {
