@@ -135,7 +135,7 @@ export function createDriveEngine(options: DriveOptions): DriveEngine {
     return {
       detections: drawn,
       level: drawn.map(({ level }) => level).reduce(getHigherLevel, 'green'),
-      gapSec: gap?.gapSec ?? null,
+      gapSec: gap && !viewMonitor.isUnclear() ? gap.gapSec : null,
       shouldAlert: hasRedEntry && alertGate.tryAlert(t),
     };
   }
@@ -150,9 +150,9 @@ export function createDriveEngine(options: DriveOptions): DriveEngine {
       if (pipelineState === 'stalled') scene.clear();
       pipelineMonitor.recordInference(t);
       latestT = t;
+      if (view) viewMonitor.update(t, view);
       lastResult = evaluateInference(inference);
 
-      if (view) viewMonitor.update(t, view);
       if (viewMonitor.isUnclear()) watchLog.markUnwatched(t);
       else watchLog.markWatched(t, lastResult.gapSec);
       return lastResult;

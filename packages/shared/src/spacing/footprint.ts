@@ -62,12 +62,14 @@ export interface Footprint {
 
 /** What a track has shown of its true size so far. */
 export interface SizeEvidence {
+  /** Height over width of the nearest face. */
   vehicleShape: RunningMean;
   vehicleWidthM: RunningMean;
   vehicleLengthM: RunningMean;
   personHeightM: RunningMean;
 }
 
+/** Starts from the typical size of `cls`. */
 export function createSizeEvidence(cls: RoadUserClass): SizeEvidence {
   return {
     vehicleShape: {

@@ -69,8 +69,9 @@ export function measureSpacing(
     rangeM: Math.max(0, footprint.depthM - CAMERA_TO_BUMPER_M),
     offsetM: (footprint.leftM + footprint.rightM) / 2 - path.centerM,
     path,
-    closingSpeedMps: motion && motion.closingSpeedMps,
-    direction: motion && 'same',
+    closingSpeedMps: motion?.closingSpeedMps ?? null,
+    // A road user that we are not clearly closing on is keeping pace with us.
+    direction: motion ? 'same' : null,
     timeToContactSec: Infinity,
     isInPath: isInPath(footprint, path),
     isOnCollisionCourse: false,

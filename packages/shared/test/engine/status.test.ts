@@ -111,6 +111,14 @@ describe('in a dark view', () => {
     expect(drive.getStatus().banner.title).toBe(title);
   });
 
+  it('hides the following gap', () => {
+    const drive = startTestDrive();
+    drive.reportSpeed(50);
+    expect(drive.repeatInference(10, [GREEN_CAR]).gapSec).not.toBeNull();
+    drive.repeatInference(35, [GREEN_CAR], { view: DARK_VIEW });
+    expect(drive.getStatus()).toMatchObject({ speedKmh: 50, gapSec: null });
+  });
+
   it('recovers when the view clears', () => {
     const drive = startTestDrive();
     drive.repeatInference(60, [], { view: DARK_VIEW });
