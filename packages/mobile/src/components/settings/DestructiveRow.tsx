@@ -5,6 +5,7 @@ import ListRow from '../ListRow';
 
 interface DestructiveRowProps {
   title: string;
+  detail?: string;
   message: string;
   disabled: boolean;
   onConfirm(): void;
@@ -12,6 +13,7 @@ interface DestructiveRowProps {
 
 export default function DestructiveRow({
   title,
+  detail,
   message,
   disabled,
   onConfirm,
@@ -21,6 +23,7 @@ export default function DestructiveRow({
     <>
       <ListRow
         title={title}
+        detail={detail}
         color="dangerText"
         disabled={disabled}
         onPress={() => setIsConfirming(true)}

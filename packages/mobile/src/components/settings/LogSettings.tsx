@@ -1,4 +1,5 @@
 // The practice log's goals, and deleting the whole log.
+import { formatCount } from '@gapwise/shared/session/format';
 import { useHistory } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSettings } from '../../hooks/useSettings';
@@ -15,6 +16,7 @@ export default function LogSettings() {
       state.status === 'ready' &&
       state.entries.length + state.unreadableCount === 0
   );
+  const sessionCount = useHistory(state => state.entries.length);
   const deletion = useAsyncAction(useHistory(state => state.deleteAllSessions));
 
   return (
@@ -37,6 +39,7 @@ export default function LogSettings() {
       />
       <DestructiveRow
         title="Delete all sessions"
+        detail={formatCount(sessionCount, 'saved session')}
         message="Every session, with its notes and logged hours, will be removed from this phone. This cannot be undone."
         disabled={isLogEmpty || deletion.isPending}
         onConfirm={deletion.run}
