@@ -123,17 +123,15 @@ export class DevPageDriver {
     await this.app.getByRole('button', { name: 'Redo' }).waitFor();
   }
 
-  /** `x` and `y` are fractions of the picture. */
-  isShadedAt(x: number, y: number) {
+  /** `point` is in fractions of the picture. */
+  isShadedAt(point: { x: number; y: number }) {
     return this.app
       .getByRole('img', { name: 'cells shaded' })
       .locator('path')
       .evaluate(
-        (path: SVGPathElement, point) =>
-          path.isPointInFill(
-            new DOMPoint(point.x * innerWidth, point.y * innerHeight)
-          ),
-        { x, y }
+        (path: SVGPathElement, { x, y }) =>
+          path.isPointInFill(new DOMPoint(x * innerWidth, y * innerHeight)),
+        point
       );
   }
 

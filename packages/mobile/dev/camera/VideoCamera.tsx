@@ -22,10 +22,9 @@ export default function VideoCamera({
   const emitError = useEffectEvent(onError);
 
   useEffect(() => {
-    const detach = attachVideoSource(videoRef.current!, source, message => {
-      simulatorStore.setState({ cameraError: message });
-      emitError(new Error(message));
-    });
+    const detach = attachVideoSource(videoRef.current!, source, cameraError =>
+      simulatorStore.setState({ cameraError })
+    );
     return () => {
       detach();
       simulatorStore.setState({ cameraError: null });
@@ -36,6 +35,10 @@ export default function VideoCamera({
     if (!isActive) return;
     const video = videoRef.current!;
     const stopDelivery = startPacedLoop(DELIVERY_RATE_HZ, async () => {
+      // As on a phone, a camera that cannot start keeps reporting the failure.
+      const { cameraError } = simulatorStore.getState();
+      if (cameraError !== null) return emitError(new Error(cameraError));
+
       const { readyState, videoWidth, videoHeight } = video;
       if (readyState < video.HAVE_CURRENT_DATA || videoWidth === 0) return;
       await (video.paused

@@ -21,7 +21,6 @@ export function captureFrame(
   canvas.width = Math.round(sourceWidth * scale);
   canvas.height = Math.round(sourceHeight * scale);
   const { width, height } = canvas;
-  context.imageSmoothingQuality = 'medium';
   context.drawImage(preview, 0, 0, width, height);
   const pixels = new Uint8Array(
     context.getImageData(0, 0, width, height).data.buffer

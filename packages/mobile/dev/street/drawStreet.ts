@@ -31,8 +31,6 @@ export function drawStreet(
   state: StreetState
 ): void {
   const view = createView(context, state.cameraZ);
-  // Mipmaps keep distant sprites from shimmering.
-  context.imageSmoothingQuality = 'medium';
 
   drawBackdrop(view);
   for (const offsetZ of BLOCK_OFFSETS_Z) {

@@ -10,6 +10,8 @@ import {
 const RED_CAR_HEIGHT = 0.35;
 /** The bonnet's highest point, as a fraction of the picture's height. */
 const BONNET_TOP = 0.84;
+const BONNET_POINT = { x: 0.51, y: 0.9 };
+const ROAD_POINT = { x: 0.51, y: 0.7 };
 
 const test = baseTest.extend<{ devPage: DevPageDriver }>({
   // Every journey also fails on an uncaught error or a request to another origin.
@@ -100,8 +102,8 @@ for (const orientation of ORIENTATIONS) {
   }) => {
     await devPage.launchToHome(orientation);
     await devPage.runScan();
-    expect(await devPage.isShadedAt(0.51, 0.9), 'the bonnet').toBe(true);
-    expect(await devPage.isShadedAt(0.51, 0.7), 'the road').toBe(false);
+    await expect.poll(() => devPage.isShadedAt(BONNET_POINT)).toBe(true);
+    expect(await devPage.isShadedAt(ROAD_POINT)).toBe(false);
     await devPage.saveScanAndStartDrive();
 
     const boxes = getBoxes((await devPage.recordUntil(12)).snapshots);
@@ -117,13 +119,11 @@ test('the panel names a video file that cannot be played', async ({
 }) => {
   await devPage.launchToHome();
   await devPage.selectPanelOption('Camera', 'Video file');
-  await page
-    .getByLabel('Video to play')
-    .setInputFiles({
-      name: 'notes.mp4',
-      mimeType: 'video/mp4',
-      buffer: Buffer.from('not a video'),
-    });
+  await page.getByLabel('Video to play').setInputFiles({
+    name: 'notes.mp4',
+    mimeType: 'video/mp4',
+    buffer: Buffer.from('not a video'),
+  });
 
   await devPage.startDriveWithoutScan();
 

@@ -1,7 +1,7 @@
 // Flat-coloured polygons in street coordinates.
 import { SHADOW_SLOPE, type Interval } from '../layout';
 import { applyHaze } from './color';
-import { projectPoint, type Point, type View } from './view';
+import { projectX, projectY, type Point, type View } from './view';
 
 export type Polygon = readonly Point[];
 
@@ -11,7 +11,20 @@ export interface Shape {
 }
 
 export const SHADOW_COLOR = '#1c254d52';
+const MIN_VISIBLE_WIDTH_PX = 0.7;
 const CIRCLE_VERTEX_COUNT = 16;
+
+/** False when the polygon is beside the picture or too narrow to be seen. */
+function isVisible(view: View, polygon: Polygon): boolean {
+  let left = Infinity;
+  let right = -Infinity;
+  for (const point of polygon) {
+    const x = projectX(view, point);
+    left = Math.min(left, x);
+    right = Math.max(right, x);
+  }
+  return Math.min(right, view.width) - Math.max(left, 0) > MIN_VISIBLE_WIDTH_PX;
+}
 
 export function fillPolygons(
   view: View,
@@ -20,9 +33,12 @@ export function fillPolygons(
 ): void {
   const { context } = view;
   context.beginPath();
-  for (const [first, ...others] of polygons) {
-    context.moveTo(...projectPoint(view, first));
-    for (const point of others) context.lineTo(...projectPoint(view, point));
+  for (const polygon of polygons) {
+    if (!isVisible(view, polygon)) continue;
+    context.moveTo(projectX(view, polygon[0]), projectY(view, polygon[0]));
+    for (const point of polygon.slice(1)) {
+      context.lineTo(projectX(view, point), projectY(view, point));
+    }
   }
   context.fillStyle = color;
   context.fill();

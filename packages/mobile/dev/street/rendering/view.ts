@@ -40,19 +40,19 @@ export function createView(
 }
 
 /** Clamping the depth clips edges that run along the road at the near plane. */
-function getPixelsPerMetre(view: View, z: number): number {
+export function getPixelsPerMetre(view: View, z: number): number {
   return view.focalLengthPx / Math.max(z - view.cameraZ, NEAR_DEPTH_M);
 }
 
-export function projectPoint(
-  view: View,
-  [x, y, z]: Point
-): [x: number, y: number] {
-  const scale = getPixelsPerMetre(view, z);
-  return [
-    view.width / 2 + x * scale,
-    view.horizonY + (CAMERA_HEIGHT_M - y) * scale,
-  ];
+export function projectX(view: View, point: Point): number {
+  return view.width / 2 + point[0] * getPixelsPerMetre(view, point[2]);
+}
+
+export function projectY(view: View, point: Point): number {
+  return (
+    view.horizonY +
+    (CAMERA_HEIGHT_M - point[1]) * getPixelsPerMetre(view, point[2])
+  );
 }
 
 /**
@@ -67,7 +67,7 @@ export function drawInPlane(
   const { context } = view;
   const scale = getPixelsPerMetre(view, origin[2]);
   context.save();
-  context.translate(...projectPoint(view, origin));
+  context.translate(projectX(view, origin), projectY(view, origin));
   context.scale(scale, scale);
   draw(context);
   context.restore();

@@ -1,16 +1,16 @@
 // What does not move with the car: sky, skyline, asphalt, haze and our bonnet.
 import { HAZE_COLOR } from '../rendering/color';
-import { drawSprite, loadBitmap } from '../rendering/sprite';
-import { projectPoint, type View } from '../rendering/view';
+import { drawSprite, loadBitmap, loadSprite } from '../rendering/sprite';
+import { projectY, type View } from '../rendering/view';
 import bonnetUrl from '../sprites/bonnet.svg';
 import skylineUrl from '../sprites/skyline.svg';
 
-const SKYLINE_SPRITE = { bitmap: await loadBitmap(skylineUrl), widthM: 900 };
+const SKYLINE_SPRITE = await loadSprite(skylineUrl, 900);
 const SKYLINE_DEPTH_M = 1000;
 const GROUND_HAZE_START_DEPTH_M = 30;
 const BONNET_BITMAP = await loadBitmap(bonnetUrl);
 /** The share of the picture's height that the bonnet and dashboard cover. */
-export const BONNET_HEIGHT_FRACTION = 0.16;
+const BONNET_HEIGHT_FRACTION = 0.16;
 
 /** Fills the rows from `top` to `bottom` with evenly spaced `colors`. */
 function fillGradient(
@@ -44,7 +44,7 @@ export function drawBackdrop(view: View): void {
 }
 
 export function drawGroundHaze(view: View): void {
-  const [, bottom] = projectPoint(view, [
+  const bottom = projectY(view, [
     0,
     0,
     view.cameraZ + GROUND_HAZE_START_DEPTH_M,

@@ -2,17 +2,14 @@
 import { CROSSING_Z, KERB_X, MEDIAN_X, SECOND_SIGNAL_Z } from '../layout';
 import type { SceneObject } from '../rendering/sceneObject';
 import { createCircle, fillPolygons } from '../rendering/shapes';
-import { drawSprite, loadBitmap } from '../rendering/sprite';
+import { drawSprite, loadSprite } from '../rendering/sprite';
 import type { View } from '../rendering/view';
 import type { SignalColor } from '../script';
 import streetLampUrl from '../sprites/streetLamp.svg';
 import trafficSignalUrl from '../sprites/trafficSignal.svg';
 
-const LAMP_SPRITE = { bitmap: await loadBitmap(streetLampUrl), widthM: 3.2 };
-const SIGNAL_SPRITE = {
-  bitmap: await loadBitmap(trafficSignalUrl),
-  widthM: 3,
-};
+const LAMP_SPRITE = await loadSprite(streetLampUrl, 3.2);
+const SIGNAL_SPRITE = await loadSprite(trafficSignalUrl, 3);
 
 const MEDIAN_CENTER_X = (MEDIAN_X[0] + MEDIAN_X[1]) / 2;
 const LAMP_POSITIONS_Z = [14, 34, 54, 74, 94];

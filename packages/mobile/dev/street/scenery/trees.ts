@@ -4,7 +4,7 @@ import { mixColors } from '../rendering/color';
 import { createRandomGenerator } from '../rendering/random';
 import type { SceneObject } from '../rendering/sceneObject';
 import { castShadow, createCircle } from '../rendering/shapes';
-import { drawSprite, type Sprite } from '../rendering/sprite';
+import { createSprite, drawSprite, type Sprite } from '../rendering/sprite';
 import type { Point } from '../rendering/view';
 
 const WIDTH_M = 5;
@@ -68,7 +68,7 @@ function paintLeafCluster(
   }
 }
 
-function createTreeSprite(sunlitColor: string): Sprite {
+function createTreeSprite(sunlitColor: string): Promise<Sprite> {
   const canvas = new OffscreenCanvas(
     WIDTH_M * PIXELS_PER_METRE,
     HEIGHT_M * PIXELS_PER_METRE
@@ -81,10 +81,10 @@ function createTreeSprite(sunlitColor: string): Sprite {
   for (let index = 0; index < CLUSTER_COUNT; index++) {
     paintLeafCluster(context, sunlitColor);
   }
-  return { bitmap: canvas.transferToImageBitmap(), widthM: WIDTH_M };
+  return createSprite(canvas.transferToImageBitmap(), WIDTH_M);
 }
 
-const SPRITES = SUNLIT_LEAF_COLORS.map(createTreeSprite);
+const SPRITES = await Promise.all(SUNLIT_LEAF_COLORS.map(createTreeSprite));
 
 export const TREE_OBJECTS = POSITIONS.map((base, index): SceneObject => ({
   z: base[2],

@@ -5,16 +5,13 @@ import {
   fillPolygons,
   SHADOW_COLOR,
 } from '../rendering/shapes';
-import { drawSprite, loadBitmap } from '../rendering/sprite';
+import { drawSprite, loadSprite } from '../rendering/sprite';
 import type { StreetState } from '../script';
 import brakeLightsUrl from '../sprites/brakeLights.svg';
 import carRearUrl from '../sprites/carRear.svg';
 
-const REAR_SPRITE = { bitmap: await loadBitmap(carRearUrl), widthM: 2 };
-const BRAKE_LIGHTS_SPRITE = {
-  bitmap: await loadBitmap(brakeLightsUrl),
-  widthM: 2,
-};
+const REAR_SPRITE = await loadSprite(carRearUrl, 2);
+const BRAKE_LIGHTS_SPRITE = await loadSprite(brakeLightsUrl, 2);
 
 export function createLeadCarObject({
   z,

@@ -10,11 +10,11 @@ import {
   type Polygon,
   type Shape,
 } from '../rendering/shapes';
-import { drawSprite, loadBitmap } from '../rendering/sprite';
+import { drawSprite, loadSprite } from '../rendering/sprite';
 import type { Point } from '../rendering/view';
 import carFrontUrl from '../sprites/carFront.svg';
 
-const FRONT_SPRITE = { bitmap: await loadBitmap(carFrontUrl), widthM: 1.8 };
+const FRONT_SPRITE = await loadSprite(carFrontUrl, 1.8);
 const PAINT_COLORS = ['#e9ebee', '#b5382f', '#aeb7c0', '#d99a3d'];
 const GLASS_COLOR = '#222e3c';
 const LENGTH_M = 4.2;
