@@ -5,6 +5,9 @@ import { DRIFT_ACCURACY_MULTIPLE } from './limits';
 /** A larger displacement is travel: a slow queue, or a drive during an outage. */
 const MAX_DRIFT_M = 120;
 
+/** The first segment after a stop must be long enough to leave the drift area. */
+const DEPARTURE_ACCURACY_MULTIPLE = 4;
+
 export interface Odometer {
   /** Where `isMoving` is false, a displacement up to MAX_DRIFT_M is ignored. */
   addPosition(fix: TimedFix, isMoving: boolean): void;
@@ -20,6 +23,7 @@ interface OdometerState {
   anchor: TimedFix | null;
   closedDistanceM: number;
   openDistanceM: number;
+  hasDeparted: boolean;
 }
 
 function advanceState(
@@ -29,15 +33,21 @@ function advanceState(
 ): OdometerState {
   if (!state.anchor) return { ...state, anchor: fix };
   const { distanceM } = measureSegment(state.anchor, fix);
-  if (!isMoving && distanceM <= MAX_DRIFT_M) return state;
+  if (!isMoving && distanceM <= MAX_DRIFT_M) {
+    return { ...state, hasDeparted: false };
+  }
   // A segment stays open while it is short, so that noise does not accumulate.
-  if (distanceM <= DRIFT_ACCURACY_MULTIPLE * fix.accuracy) {
+  const accuracyMultiple = state.hasDeparted
+    ? DRIFT_ACCURACY_MULTIPLE
+    : DEPARTURE_ACCURACY_MULTIPLE;
+  if (distanceM <= accuracyMultiple * fix.accuracy) {
     return { ...state, openDistanceM: distanceM };
   }
   return {
     anchor: fix,
     closedDistanceM: state.closedDistanceM + distanceM,
     openDistanceM: 0,
+    hasDeparted: isMoving,
   };
 }
 
@@ -46,6 +56,7 @@ export function createOdometer(): Odometer {
     anchor: null,
     closedDistanceM: 0,
     openDistanceM: 0,
+    hasDeparted: false,
   };
   let previousState = state;
 
@@ -61,6 +72,7 @@ export function createOdometer(): Odometer {
     },
     skipTo(fix, distanceM) {
       state = {
+        ...state,
         anchor: fix,
         closedDistanceM: getDistanceM() + distanceM,
         openDistanceM: 0,

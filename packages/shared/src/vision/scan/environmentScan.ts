@@ -113,8 +113,10 @@ export function createEnvironmentScan(): EnvironmentScan {
       return;
     }
 
-    const roadUsers = detections.filter(isRoadUser).map(({ box }) => box);
-    const signature = createSceneSignature(frame, roadUsers);
+    const signature = createSceneSignature(
+      frame,
+      detections.filter(isRoadUser)
+    );
     attempt ??= {
       startT: t,
       signature,

@@ -8,7 +8,7 @@ const MIN_MATCH_IOU = 0.6;
 /** A bonnet scores near the detector's threshold, so its detection flickers. */
 const MIN_FRAME_SHARE = 0.4;
 
-const BONNET_CLASSES: RoadUserClass[] = ['car', 'truck', 'bus'];
+export const VEHICLE_CLASSES: RoadUserClass[] = ['car', 'truck', 'bus'];
 const MIN_BONNET_WIDTH = 0.6;
 const MIN_BONNET_BOTTOM = 0.94;
 /** Anything that stands on the road reaches up to about the horizon. */
@@ -33,7 +33,7 @@ function spansBottomEdge(box: Box): boolean {
 
 function isBonnet({ cls, box }: RawDetection): boolean {
   return (
-    BONNET_CLASSES.includes(cls) &&
+    VEHICLE_CLASSES.includes(cls) &&
     spansBottomEdge(box) &&
     box.y > MAX_ROAD_USER_TOP
   );

@@ -1,7 +1,8 @@
 // Measures how much of the scene differs between two frames, ignoring exposure
-// and road users.
-import type { Box, Frame } from '../../types';
-import { getIntersectionArea } from '../../warnings/boxGeometry';
+// and passers-by.
+import type { Box, Frame, RawDetection } from '../../types';
+import { getArea, getIntersectionArea } from '../../warnings/boxGeometry';
+import { VEHICLE_CLASSES } from './lastingDetections';
 import { getMedian, getQuantile } from './statistics';
 
 /** Below this the bonnet and the lane lines look still in a moving car. */
@@ -18,6 +19,8 @@ const NOISE_MULTIPLE = 4;
 const CERTAIN_TEXTURE_DEVIATION = 10;
 /** Keeps a handful of blocks from deciding for the whole frame. */
 const MIN_COMPARED_BLOCK_COUNT = 10;
+/** Parked cars show our own motion best. A larger vehicle could sway the median. */
+const MAX_COMPARED_VEHICLE_AREA = 0.06;
 
 const BLOCK_BOUNDS: Box[] = Array.from(
   { length: BLOCKS_PER_SIDE ** 2 },
@@ -37,7 +40,7 @@ interface Block {
   deviation: number;
 }
 
-/** Each block's pattern; null where it has no texture or holds a road user. */
+/** Each block's pattern; null where it has no texture or holds a passer-by. */
 export type SceneSignature = readonly (Float32Array | null)[];
 
 function sampleBlock(
@@ -93,8 +96,15 @@ function createBlock(frame: Frame, blockIndex: number): Block {
 
 export function createSceneSignature(
   frame: Frame,
-  roadUsers: readonly Box[]
+  roadUsers: readonly RawDetection[]
 ): SceneSignature {
+  const ignoredBoxes = roadUsers
+    .filter(
+      ({ cls, box }) =>
+        !VEHICLE_CLASSES.includes(cls) ||
+        getArea(box) > MAX_COMPARED_VEHICLE_AREA
+    )
+    .map(({ box }) => box);
   const blocks = BLOCK_BOUNDS.map((_, index) => createBlock(frame, index));
   const noiseDeviation = getQuantile(
     blocks.map(block => block.deviation),
@@ -109,7 +119,7 @@ export function createSceneSignature(
       deviation >= Math.max(minDeviation, MIN_TEXTURE_CONTRAST * mean);
     const isComparable =
       hasTexture &&
-      roadUsers.every(
+      ignoredBoxes.every(
         box => getIntersectionArea(box, BLOCK_BOUNDS[index]) === 0
       );
     return isComparable ? pattern : null;
