@@ -1,8 +1,9 @@
 // Reads the pixels of a preview element and samples them into a model frame.
 import type { Frame } from '@gapwise/shared/types';
+import { getViewOrientation } from '@gapwise/shared/vision/modelLayout';
 import { sampleFrame } from '@gapwise/shared/vision/sampler';
 
-/** The size of the frames that the app requests from an Android camera. */
+/** Along the preview's long side. The app requests the same on Android. */
 const MAX_LONG_SIDE_PX = 640;
 
 const canvas = new OffscreenCanvas(1, 1);
@@ -14,10 +15,10 @@ export function captureFrame(
   sourceWidth: number,
   sourceHeight: number
 ): Frame {
-  const scale = Math.min(
-    1,
-    MAX_LONG_SIDE_PX / Math.max(sourceWidth, sourceHeight)
-  );
+  const viewAspect = preview.clientWidth / preview.clientHeight;
+  const longSidePx =
+    getViewOrientation(viewAspect) === 'landscape' ? sourceWidth : sourceHeight;
+  const scale = Math.min(1, MAX_LONG_SIDE_PX / longSidePx);
   canvas.width = Math.round(sourceWidth * scale);
   canvas.height = Math.round(sourceHeight * scale);
   const { width, height } = canvas;
@@ -28,6 +29,6 @@ export function captureFrame(
 
   return sampleFrame(
     { pixels, width, height, bytesPerRow: width * 4, layout: 'rgba' },
-    preview.clientWidth / preview.clientHeight
+    viewAspect
   );
 }

@@ -25,7 +25,13 @@ export default function DevPage() {
           </div>
         </header>
         <PhoneOutline>
-          {isAppRunning && <iframe title="Gapwise app" src="/app.html" />}
+          {isAppRunning ? (
+            <iframe title="Gapwise app" src="/app.html" />
+          ) : (
+            <div className="screen-cover">
+              <strong>Updating the app’s data…</strong>
+            </div>
+          )}
         </PhoneOutline>
         <Readouts />
       </main>

@@ -44,7 +44,7 @@ export default function PhoneOutline({ children }: PhoneOutlineProps) {
         <div className="screen" style={screenSize}>
           <div inert={isInBackground}>{children}</div>
           {isInBackground && (
-            <div className="background-cover">
+            <div className="screen-cover">
               <strong>Gapwise is in the background</strong>
               <p>The panel stands in for the phone’s settings.</p>
               <button

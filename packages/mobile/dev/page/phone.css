@@ -52,6 +52,7 @@
   border-radius: 26px;
 
   > div,
+  .screen-cover,
   iframe {
     position: absolute;
     width: 100%;
@@ -60,7 +61,7 @@
   }
 }
 
-.background-cover {
+.screen-cover {
   display: grid;
   place-content: center;
   justify-items: center;
