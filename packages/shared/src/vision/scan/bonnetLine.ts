@@ -8,7 +8,7 @@ import { findEdgePaths, type EdgePath } from './edgePaths';
 import type { LastingDetections } from './lastingDetections';
 import { HEIGHT, WIDTH, type Thumbnail } from './thumbnail';
 
-/** An edge takes the first row whose `minTop` it reaches. */
+/** Limits on `EdgeFeatures`. An edge takes the first entry with top >= minTop. */
 const LIMITS_BY_HEIGHT = [
   {
     minTop: 0.85,
@@ -36,7 +36,7 @@ const MIN_SUPPORT = 0.75;
 const MAX_PAINTED_SHARE = 0.48;
 /** About 8°. */
 const MAX_TILT = 0.14;
-/** A bonnet is level or arched. Lens distortion bends road markings the other way. */
+/** A bonnet is level or arched; a wide lens makes road markings sag. */
 const MIN_ARCH = -2;
 /** An outline this clean is bodywork, even with no dark dashboard below it. */
 const CLEAN_ARCH = { minArch: 2, minArchOverRoughness: 6.5 };

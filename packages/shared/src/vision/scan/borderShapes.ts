@@ -19,8 +19,8 @@ import {
 
 /**
  * Foliage fills less of its own outline than a part of the car does, and has
- * more texture. The limits are loosest for a dark shape overhead, which cannot
- * hide a road user, and strictest where blur is the only evidence.
+ * more texture. The limits are loosest for a dark shape overhead, which rarely
+ * hides a road user, and strictest where blur is the only evidence.
  */
 const LIMITS = {
   darkOverhead: {
