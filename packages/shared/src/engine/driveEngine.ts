@@ -90,7 +90,8 @@ const EMPTY_RESULT: InferenceResult = {
 
 export function createDriveEngine(options: DriveOptions): DriveEngine {
   const { warningStyle } = options;
-  const scene = createScene(SCORE_THRESHOLDS[options.sensitivity]);
+  const scoreThreshold = SCORE_THRESHOLDS[options.sensitivity];
+  const scene = createScene(scoreThreshold);
   const gapMeter = createGapMeter();
   const alertGate = createAlertGate();
   const pipelineMonitor = createPipelineMonitor();
@@ -123,7 +124,10 @@ export function createDriveEngine(options: DriveOptions): DriveEngine {
     maskUsed ||= mask !== null;
 
     const ego = getEgoMotion(t);
-    const usableDetections = mergeRiders(filterDetections(detections, mask));
+    const usableDetections = mergeRiders(
+      filterDetections(detections, mask),
+      scoreThreshold
+    );
     const roadUsers = scene.update(t, usableDetections, camera, ego);
     const gap = gapMeter.update(t, roadUsers, ego.speedMps);
     const hasRedEntry = updateLevels(

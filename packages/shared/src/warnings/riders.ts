@@ -32,24 +32,29 @@ function isRiding(person: Box, vehicle: Box): boolean {
 }
 
 function findRiddenVehicle(
-  { cls, box }: RawDetection,
-  twoWheelers: readonly RawDetection[]
+  { cls, score, box }: RawDetection,
+  twoWheelers: readonly RawDetection[],
+  scoreThreshold: number
 ): RawDetection | undefined {
   if (cls !== 'person') return undefined;
+  // Walking legs often score as a weak bicycle, which must not rename a person.
+  const minVehicleScore = score >= scoreThreshold ? scoreThreshold : 0;
   return twoWheelers
+    .filter(vehicle => vehicle.score >= minVehicleScore)
     .filter(vehicle => isRiding(box, vehicle.box))
     .sort((a, b) => getIou(box, b.box) - getIou(box, a.box))[0];
 }
 
 export function mergeRiders(
-  detections: readonly RawDetection[]
+  detections: readonly RawDetection[],
+  scoreThreshold: number
 ): RawDetection[] {
   const twoWheelers = detections.filter(({ cls }) => isTwoWheeler(cls));
   const merged = new Map(twoWheelers.map(vehicle => [vehicle, vehicle]));
   const others: RawDetection[] = [];
   for (const detection of detections) {
     if (isTwoWheeler(detection.cls)) continue;
-    const vehicle = findRiddenVehicle(detection, twoWheelers);
+    const vehicle = findRiddenVehicle(detection, twoWheelers, scoreThreshold);
     if (!vehicle) {
       others.push(detection);
       continue;

@@ -1,10 +1,11 @@
 import { mergeRiders } from '../../src/warnings/riders';
 import { createDetection, startTestDrive } from '../engine/testDrive';
 
+const SCORE_THRESHOLD = 0.5;
 const BICYCLE = createDetection(
   'bicycle',
   { x: 0.375, y: 0.625, w: 0.125, h: 0.125 },
-  0.4
+  0.6
 );
 const RIDER = createDetection(
   'person',
@@ -15,15 +16,22 @@ const RIDER = createDetection(
 it.each(['bicycle', 'motorcycle'] as const)(
   'makes a rider and their %s one road user',
   cls => {
-    expect(mergeRiders([RIDER, { ...BICYCLE, cls }])).toEqual([
+    expect(mergeRiders([RIDER, { ...BICYCLE, cls }], SCORE_THRESHOLD)).toEqual([
       { cls, score: 0.7, box: { x: 0.375, y: 0.5, w: 0.125, h: 0.25 } },
     ]);
   }
 );
 
+it('does not let a weak bicycle rename a strong person', () => {
+  const detections = [RIDER, { ...BICYCLE, score: 0.4 }];
+  expect(mergeRiders(detections, SCORE_THRESHOLD)).toEqual(detections);
+});
+
 it('includes a passenger', () => {
   const passenger = { ...RIDER, box: { ...RIDER.box, x: 0.42 } };
-  expect(mergeRiders([RIDER, passenger, BICYCLE])).toHaveLength(1);
+  expect(
+    mergeRiders([RIDER, passenger, BICYCLE], SCORE_THRESHOLD)
+  ).toHaveLength(1);
 });
 
 it.each([
@@ -32,7 +40,10 @@ it.each([
   ['much further than it', { y: 0.58, h: 0.05 }],
 ])('keeps a pedestrian who is %s apart from a bicycle', (_, box) => {
   const pedestrian = { ...RIDER, box: { ...RIDER.box, ...box } };
-  expect(mergeRiders([pedestrian, BICYCLE])).toEqual([pedestrian, BICYCLE]);
+  expect(mergeRiders([pedestrian, BICYCLE], SCORE_THRESHOLD)).toEqual([
+    pedestrian,
+    BICYCLE,
+  ]);
 });
 
 it('keeps a cyclist one bicycle while the model finds only the rider', () => {
