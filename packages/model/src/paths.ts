@@ -21,6 +21,9 @@ export const LITERT_WASM_DIRECTORY = join(
 export const MODEL_DIRECTORY = fileURLToPath(
   new URL('../../mobile/src/assets/models', import.meta.url)
 );
+export const ACTIVATION_RANGES_PATH = fileURLToPath(
+  new URL('./activationRanges.json', import.meta.url)
+);
 
 export function getModelPath(orientation: Orientation): string {
   return join(MODEL_DIRECTORY, `detector_${orientation}.tflite`);

@@ -17,6 +17,7 @@ export type Layer = { name: string; inputs: Layer[] } & (
 
 export type ConvolutionLayer = Extract<Layer, { kind: 'convolution' }>;
 
+export const LEAKY_RELU_SLOPE = 0.1;
 const SOURCE_INPUT_SIZE = 416;
 const WRAPPER_OPS = ['Transpose', 'Pad', 'PadV2'];
 
@@ -30,11 +31,19 @@ function splitFilters({ shape, values }: SourceConstant): Float32Array[] {
   );
 }
 
+function convertBgrFilterToRgba(filter: Float32Array): Float32Array {
+  const converted = new Float32Array((filter.length / 3) * 4);
+  for (let tap = 0; tap < filter.length / 3; tap++) {
+    converted.set(filter.slice(tap * 3, tap * 3 + 3).reverse(), tap * 4);
+  }
+  return converted;
+}
+
 /**
  * Returns the last convolution of each detection head, finest stride first.
- * The layer that reads the image has no `inputs`.
+ * The layer that reads the image has no `inputs`, and expects RGBA.
  */
-export function parseHeads({
+export function parseOutputLayers({
   nodes,
   constants,
 }: SourceGraph): ConvolutionLayer[] {
@@ -56,13 +65,16 @@ export function parseHeads({
     const producer = nodes.get(input[0])!;
     if (op === 'Add' && producer.op === 'Conv2D') {
       const kernel = constants.get(producer.input[1])!;
+      const inputs = parseInputs(producer.input);
+      const filters = splitFilters(kernel);
       return {
         kind: 'convolution',
         name,
-        inputs: parseInputs(producer.input),
+        inputs,
         stride: Number(producer.attr.strides!.list.i[1]),
         kernelSize: kernel.shape[0],
-        filters: splitFilters(kernel),
+        filters:
+          inputs.length > 0 ? filters : filters.map(convertBgrFilterToRgba),
         biases: [...constants.get(input[1])!.values],
       };
     }

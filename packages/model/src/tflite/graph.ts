@@ -15,7 +15,6 @@ export interface TensorFormat {
 
 export interface Tensor extends TensorFormat {
   shape: number[];
-  name?: string;
   data?: ArrayBufferView;
   producer?: Operator;
 }

@@ -17,6 +17,7 @@ export function reshape(input: Tensor, shape: number[]): Tensor {
 }
 
 export function concatenate(inputs: Tensor[], axis: number): Tensor {
+  if (inputs.length === 1) return inputs[0];
   const length = inputs.reduce((total, { shape }) => total + shape[axis], 0);
   return applyOperator('CONCATENATION', inputs, {
     shape: replaceAt(inputs[0].shape, axis, length),
@@ -30,6 +31,7 @@ export function slice(
   start: number,
   end: number
 ): Tensor {
+  if (end - start === input.shape[axis]) return input;
   const begin = input.shape.map((_, index) => (index === axis ? start : 0));
   const shape = replaceAt(input.shape, axis, end - start);
   return applyOperator(
@@ -39,26 +41,53 @@ export function slice(
   );
 }
 
-/** Adds `size` rows of zeros above an NHWC tensor and `size` columns left. */
-export function padTopLeft(input: Tensor, size: number): Tensor {
+/** Pads the rows and columns of an NHWC tensor with `value`, or with zeros. */
+export function padImage(
+  input: Tensor,
+  before: number,
+  after: number,
+  value?: Tensor
+): Tensor {
   const [batch, height, width, channels] = input.shape;
-  const paddings = createInt32Constant([0, 0, size, 0, size, 0, 0, 0], [4, 2]);
-  return applyOperator('PAD', [input, paddings], {
-    shape: [batch, height + size, width + size, channels],
+  const shape = [
+    batch,
+    before + height + after,
+    before + width + after,
+    channels,
+  ];
+  const paddings = createInt32Constant(
+    [0, 0, before, after, before, after, 0, 0],
+    [4, 2]
+  );
+  return value
+    ? applyOperator('PADV2', [input, paddings, value], { shape })
+    : applyOperator('PAD', [input, paddings], { shape });
+}
+
+export function resize(input: Tensor, height: number, width: number): Tensor {
+  if (height === input.shape[1] && width === input.shape[2]) return input;
+  const size = createInt32Constant([height, width]);
+  return applyOperator('RESIZE_BILINEAR', [input, size], {
+    shape: [1, height, width, input.shape[3]],
+    options: { halfPixelCenters: 1 },
   });
 }
 
-export function gather(input: Tensor, axis: number, indices: Tensor): Tensor {
+/** Returns the rows of `input` at `indices`. */
+export function gather(input: Tensor, indices: Tensor): Tensor {
   return applyOperator('GATHER', [input, indices], {
-    shape: replaceAt(input.shape, axis, indices.shape[0]),
-    options: { axis },
+    shape: replaceAt(input.shape, 0, indices.shape[0]),
   });
 }
 
-export function sumLastAxis(input: Tensor): Tensor {
-  const axis = createInt32Constant([input.shape.length - 1]);
-  return applyOperator('SUM', [input, axis], {
-    shape: input.shape.slice(0, -1),
+/** Removes `axes` from `input` by reducing over them. */
+export function reduce(
+  name: 'SUM' | 'REDUCE_MIN' | 'REDUCE_MAX',
+  input: Tensor,
+  axes: number[]
+): Tensor {
+  return applyOperator(name, [input, createInt32Constant(axes)], {
+    shape: input.shape.filter((_, axis) => !axes.includes(axis)),
   });
 }
 

@@ -77,14 +77,14 @@ function writeQuantization(
 
 function writeTensor(
   builder: Builder,
-  { shape, type, name, quantization }: Tensor,
+  { shape, type, quantization }: Tensor,
   index: number
 ): number {
   return writeTable(builder, [
     ['offset', writeInt32Vector(builder, shape)],
     ['int8', TENSOR_TYPES[type]],
     ['int32', index + 1], // Buffer 0 is reserved.
-    ['offset', builder.createString(name ?? `tensor_${index}`)],
+    ['offset', builder.createString(`tensor_${index}`)],
     ['offset', quantization && writeQuantization(builder, quantization)],
   ]);
 }

@@ -1,6 +1,7 @@
 // The `Detector`, over whichever runtime executes the model.
 import type { Detector, Orientation } from '../types';
-import { decodeDetections } from './decoder';
+import { scoreCandidates } from './candidateScoring';
+import { mergeDuplicates } from './duplicateMerging';
 import { FRAME_SIZES } from './modelLayout';
 
 export interface ModelRuntime {
@@ -31,8 +32,10 @@ export function createDetector(
 
       isRunning = true;
       try {
-        const [candidates] = await runtime.run(frame.pixels);
-        return decodeDetections(new Float32Array(candidates));
+        const [rows] = await runtime.run(frame.pixels);
+        return mergeDuplicates(
+          scoreCandidates(new Float32Array(rows), frame.camera.aspect)
+        );
       } finally {
         isRunning = false;
         if (isDisposed) runtime.dispose();

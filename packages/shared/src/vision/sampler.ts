@@ -13,21 +13,38 @@ export interface SourceImage {
   layout: 'rgba' | 'bgra';
 }
 
-const DEFAULT_SENSOR_FOV_DEG = 67;
+export const DEFAULT_SENSOR_FOV_DEG = 67;
+/** Source columns are 16.16 fixed-point numbers, which need no float boxing. */
+const FIXED_POINT_ONE = 0x10000;
 
-/** Returns the source index under the centre of each of `count` samples. */
-function computeSampleIndices(
-  sourceLength: number,
-  cropLength: number,
-  count: number
-): Int32Array {
+// The two row copiers hold the hot loop. Without a JIT, a branch or a function
+// call for each pixel would cost several milliseconds a frame.
+
+function copyRgbaRow(
+  source: Int32Array,
+  target: Int32Array,
+  start: number,
+  step: number
+): void {
   'worklet';
-  const indices = new Int32Array(count);
-  const start = (sourceLength - cropLength) / 2;
-  for (let index = 0; index < count; index++) {
-    indices[index] = start + ((index + 0.5) * cropLength) / count;
+  const { length } = target;
+  for (let x = 0, column = start; x < length; x++, column += step) {
+    target[x] = source[column >> 16] & 0xffffff;
   }
-  return indices;
+}
+
+function copyBgraRow(
+  source: Int32Array,
+  target: Int32Array,
+  start: number,
+  step: number
+): void {
+  'worklet';
+  const { length } = target;
+  for (let x = 0, column = start; x < length; x++, column += step) {
+    const bgra = source[column >> 16];
+    target[x] = ((bgra >> 16) & 0xff) | (bgra & 0xff00) | ((bgra & 0xff) << 16);
+  }
 }
 
 function computeCroppedFovDeg(fovDeg: number, cropFraction: number): number {
@@ -49,26 +66,24 @@ export function sampleFrame(
   'worklet';
   const { width, height } = FRAME_SIZES[getViewOrientation(viewAspect)];
   const cropWidth = Math.min(source.width, source.height * viewAspect);
-  const columns = computeSampleIndices(source.width, cropWidth, width);
-  const rows = computeSampleIndices(
-    source.height,
-    cropWidth / viewAspect,
-    height
-  );
+  const cropHeight = cropWidth / viewAspect;
+  const stepX = cropWidth / width;
+  const stepY = cropHeight / height;
+  // Each frame pixel takes the source pixel under its centre.
+  const startX = (source.width - cropWidth + stepX) / 2;
+  const startY = (source.height - cropHeight + stepY) / 2;
+
   const { buffer, byteOffset, byteLength } = source.pixels;
   const input = new Int32Array(buffer, byteOffset, byteLength >> 2);
   const output = new Int32Array(width * height);
-  const isBgra = source.layout === 'bgra';
-
-  let outputIndex = 0;
+  const copyRow = source.layout === 'bgra' ? copyBgraRow : copyRgbaRow;
   for (let y = 0; y < height; y++) {
-    const rowStart = rows[y] * (source.bytesPerRow >> 2);
-    for (let x = 0; x < width; x++) {
-      const pixel = input[rowStart + columns[x]] & 0xffffff;
-      output[outputIndex++] = isBgra
-        ? (pixel >> 16) | (pixel & 0xff00) | ((pixel & 0xff) << 16)
-        : pixel;
-    }
+    copyRow(
+      input.subarray((Math.floor(startY + y * stepY) * source.bytesPerRow) / 4),
+      output.subarray(y * width, (y + 1) * width),
+      (startX * FIXED_POINT_ONE) | 0,
+      (stepX * FIXED_POINT_ONE) | 0
+    );
   }
 
   const fovDeg = computeCroppedFovDeg(

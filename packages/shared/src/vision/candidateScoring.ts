@@ -1,0 +1,115 @@
+// Turns the model's candidate rows into scored detections. The rules correct the
+// ways in which a general COCO detector misreads the view from a car.
+import type { Box, RawDetection, RoadUserClass } from '../types';
+import { getBottom, getCenterX } from '../warnings/boxGeometry';
+import {
+  CANDIDATE_COLUMNS as COLUMNS,
+  CANDIDATE_ROW_LENGTH,
+} from './modelLayout';
+
+/** Weaker detections would keep tracks alive on background clutter. */
+const MIN_RAW_SCORE = 0.24;
+/** Legs and bags score weakly as bicycles, and would make walkers cyclists. */
+const MIN_TWO_WHEELER_RAW_SCORE = 0.33;
+/**
+ * NanoDet's score also estimates how well the box fits, so it is lower than a
+ * probability. This exponent maps a raw 0.43 to 0.5.
+ */
+const CALIBRATION_EXPONENT = 1.25;
+
+/** Buildings and signs score as trains and boats too; vehicles do not. */
+const OTHER_CLASS_PENALTY = 0.5;
+/** Weight of the bus and truck scores, and that weight for a roadside structure. */
+const HEAVY_WEIGHT = 1.1;
+const STRUCTURE_HEAVY_WEIGHT = 0.35;
+/** A confident bus or truck keeps this share of its score in any position. */
+const MIN_HEAVY_SHARE = 0.8;
+const OWN_CAR_WEIGHT = 0.6;
+
+/** Rises linearly from 0 at `start` to 1 at `end`; flat outside. */
+function applyRamp(value: number, start: number, end: number): number {
+  if (value <= start) return 0;
+  return value >= end ? 1 : (value - start) / (end - start);
+}
+
+/** From 0 to 1: how much `box` is tall and beside the road, like a shelter. */
+function getStructureLikeness(box: Box): number {
+  return (
+    applyRamp(box.h, 0.25, 0.4) *
+    applyRamp(Math.abs(getCenterX(box) - 0.5), 0.2, 0.325)
+  );
+}
+
+/** Whether `box` spans the bottom of the frame like a bonnet or dashboard. */
+function isShapedLikeOwnCar(box: Box, aspect: number): boolean {
+  return box.w > 0.88 && getBottom(box) > 0.88 && box.w * aspect > 1.6 * box.h;
+}
+
+/** A close vehicle's score splits between the three classes, so they are pooled. */
+function scoreVehicle(
+  car: number,
+  bus: number,
+  truck: number,
+  other: number,
+  box: Box
+): number {
+  const likeness = getStructureLikeness(box);
+  const weight =
+    HEAVY_WEIGHT + likeness * (STRUCTURE_HEAVY_WEIGHT - HEAVY_WEIGHT);
+  const pooled = 1 - (1 - car) * ((1 - bus) * (1 - truck)) ** weight;
+  return (
+    Math.max(pooled, MIN_HEAVY_SHARE * bus, MIN_HEAVY_SHARE * truck) -
+    OTHER_CLASS_PENALTY * (1 + likeness) * other
+  );
+}
+
+/** Returns each row's best class, unless it is too weak. `aspect` is the view's. */
+export function scoreCandidates(
+  rows: Float32Array,
+  aspect: number
+): RawDetection[] {
+  const candidates: RawDetection[] = [];
+  for (let row = 0; row < rows.length; row += CANDIDATE_ROW_LENGTH) {
+    const x = rows[row + COLUMNS.left];
+    const y = rows[row + COLUMNS.top];
+    const box = {
+      x,
+      y,
+      w: rows[row + COLUMNS.right] - x,
+      h: rows[row + COLUMNS.bottom] - y,
+    };
+    const person = rows[row + COLUMNS.person];
+    const bicycle = rows[row + COLUMNS.bicycle];
+    const twoWheeler = Math.max(bicycle, rows[row + COLUMNS.motorcycle]);
+    const car = rows[row + COLUMNS.car];
+    const bus = rows[row + COLUMNS.bus];
+    const truck = rows[row + COLUMNS.truck];
+
+    let cls: RoadUserClass = bus > truck ? 'bus' : 'truck';
+    let rawScore = scoreVehicle(
+      car,
+      bus,
+      truck,
+      rows[row + COLUMNS.other],
+      box
+    );
+    if (car >= bus && car >= truck) {
+      cls = 'car';
+      if (isShapedLikeOwnCar(box, aspect)) rawScore *= OWN_CAR_WEIGHT;
+    }
+    if (person > rawScore) {
+      cls = 'person';
+      rawScore = person;
+    }
+    if (twoWheeler > rawScore && twoWheeler >= MIN_TWO_WHEELER_RAW_SCORE) {
+      cls = twoWheeler === bicycle ? 'bicycle' : 'motorcycle';
+      rawScore = twoWheeler;
+    }
+
+    if (rawScore >= MIN_RAW_SCORE) {
+      const score = 1 - (1 - rawScore) ** CALIBRATION_EXPONENT;
+      candidates.push({ cls, score, box });
+    }
+  }
+  return candidates;
+}
