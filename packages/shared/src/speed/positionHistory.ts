@@ -17,6 +17,8 @@ const MAX_SPEED_GAIN_MPS = 30;
 /** A car cannot turn by MAX_TURN_RAD between two fixes above this speed. */
 const MAX_U_TURN_SPEED_MPS = 8;
 const MAX_TURN_RAD = (150 * Math.PI) / 180;
+/** With fewer fixes, the direction of travel may be noise. */
+const MIN_HEADING_FIX_COUNT = 4;
 
 /**
  * - `appended`: the fix continues the history.
@@ -54,7 +56,7 @@ function isReachable(
 
 /** Detects an earlier position that was delivered with a later time. */
 function isBacktracking(fixes: TimedFix[], fix: TimedFix): boolean {
-  if (fixes.length < 2) return false;
+  if (fixes.length < MIN_HEADING_FIX_COUNT) return false;
   const [previous, newest] = fixes.slice(-2);
   if (fix.t - newest.t >= FIX_TIMEOUT_MS) return false;
   const incoming = measureSegment(previous, newest);
