@@ -9,6 +9,7 @@ import type { WarningStyle } from '../types';
 import { getProximityLevel, LEVEL_RANK } from '../warnings/proximityLevel';
 import type { RoadUser } from '../warnings/roadUser';
 import { getSpeedAwareLevel } from '../warnings/speedAwareLevel';
+import { countsTowardsLevel } from '../warnings/trackConfidence';
 
 interface LevelContext {
   t: number;
@@ -32,7 +33,7 @@ export function updateLevels(
   for (const roadUser of roadUsers) {
     const { track, spacing, level: previousLevel } = roadUser;
     // An inference that misses the track neither counts nor resets smoothing.
-    if (!track.isDetected) continue;
+    if (!countsTowardsLevel(track)) continue;
 
     const { cls } = track;
     const proximityLevel = getProximityLevel(cls, track.box);

@@ -45,27 +45,31 @@ function findRiddenVehicle(
     .sort((a, b) => getIou(box, b.box) - getIou(box, a.box))[0];
 }
 
+function addRider(vehicle: RawDetection, rider: RawDetection): RawDetection {
+  return {
+    cls: vehicle.cls,
+    score: Math.max(vehicle.score, rider.score),
+    box: getEnclosingBox(vehicle.box, rider.box),
+  };
+}
+
 export function mergeRiders(
   detections: readonly RawDetection[],
   scoreThreshold: number
 ): RawDetection[] {
   const twoWheelers = detections.filter(({ cls }) => isTwoWheeler(cls));
-  const merged = new Map(twoWheelers.map(vehicle => [vehicle, vehicle]));
-  const others: RawDetection[] = [];
-  for (const detection of detections) {
-    if (isTwoWheeler(detection.cls)) continue;
-    const vehicle = findRiddenVehicle(detection, twoWheelers, scoreThreshold);
-    if (!vehicle) {
-      others.push(detection);
-      continue;
-    }
-    // One vehicle can take several boxes: a passenger, or a rider found twice.
-    const { cls, score, box } = merged.get(vehicle) ?? vehicle;
-    merged.set(vehicle, {
-      cls,
-      score: Math.max(score, detection.score),
-      box: getEnclosingBox(box, detection.box),
+  const riddenVehicles = detections.map(detection =>
+    findRiddenVehicle(detection, twoWheelers, scoreThreshold)
+  );
+  return detections
+    .filter((_, index) => !riddenVehicles[index])
+    .map(detection => {
+      if (!isTwoWheeler(detection.cls)) return detection;
+      // After the best rider, a strong one is a passenger and a weak one is noise.
+      return detections
+        .filter((_, index) => riddenVehicles[index] === detection)
+        .sort((a, b) => b.score - a.score)
+        .filter((rider, index) => index === 0 || rider.score >= scoreThreshold)
+        .reduce(addRider, detection);
     });
-  }
-  return [...others, ...merged.values()];
 }

@@ -14,6 +14,8 @@ const RED_TIME_TO_CONTACT_SEC = 2.7;
 const SMOOTHING_DELAY_SEC = 0.3;
 /** Longer than the entry limit, so that noise does not cause a second beep. */
 const RED_RELEASE_TIME_TO_CONTACT_SEC = 4;
+/** Weak boxes wander in size, so a track made mostly of them has no true growth. */
+const MIN_STRONG_SHARE = 0.4;
 const MIN_PULLING_AWAY_MPS = 0.3;
 /** A box this wide may overflow the frame, so that its growth is never known. */
 const FRAME_FILLING_WIDTH = 0.5;
@@ -31,9 +33,12 @@ export interface SpeedAwareInput {
 }
 
 function isContactImminent({
+  track,
   spacing,
   previousLevel,
 }: SpeedAwareInput): boolean {
+  if (previousLevel !== 'red' && track.strongShare < MIN_STRONG_SHARE)
+    return false;
   const limitSec =
     previousLevel === 'red'
       ? RED_RELEASE_TIME_TO_CONTACT_SEC

@@ -9,6 +9,7 @@ const VELOCITY_SMOOTHING_MS = 100;
 const GROWTH_SMOOTHING_MS = 300;
 /** Faster growth than this is a change in the detection, not in the range. */
 const MAX_GROWTH_RATE = 0.001;
+const STRONG_SHARE_WEIGHT = 0.25;
 const CLASS_VOTE_DECAY = 0.9;
 /** The model finds a rider more often than the two-wheeler under them. */
 const TWO_WHEELER_VOTE_WEIGHT = 3;
@@ -24,7 +25,10 @@ export interface Track extends RawDetection {
   detectionCount: number;
   /** A strong detection is one at or above the sensitivity threshold. */
   strongCount: number;
+  /** The share of recent detections that were strong, as a moving average. */
+  strongShare: number;
   lastStrongT: number;
+  lastStrongHeight: number;
   /** Frame widths per millisecond. */
   velocityX: number;
   /** Change in the logarithm of the box height per millisecond. */
@@ -60,7 +64,9 @@ export function createTrack(
     isDetected: true,
     detectionCount: 1,
     strongCount: 1,
+    strongShare: 1,
     lastStrongT: t,
+    lastStrongHeight: box.h,
     velocityX,
     growthRate: 0,
     classVotes: new Map(),
@@ -99,9 +105,12 @@ export function updateTrack(
   track.box = detection.box;
   track.lastSeenT = t;
   track.detectionCount++;
+  track.strongShare +=
+    STRONG_SHARE_WEIGHT * (Number(isStrong) - track.strongShare);
   if (isStrong) {
     track.strongCount++;
     track.lastStrongT = t;
+    track.lastStrongHeight = detection.box.h;
   }
 }
 

@@ -12,12 +12,22 @@ const MAX_MISSED_DRAW_MS = 800;
 /** A missed track with less of its box in the frame than this has left it. */
 const MIN_SHARE_IN_FRAME = 0.75;
 
+function isConfirmed(track: Track): boolean {
+  return track.strongCount >= RAISE_INFERENCE_COUNT;
+}
+
+/** Until a track is confirmed, a weak detection only keeps it alive. */
+export function countsTowardsLevel(track: Track): boolean {
+  const isLatestStrong = track.lastStrongT === track.lastSeenT;
+  return track.isDetected && (isLatestStrong || isConfirmed(track));
+}
+
 /**
  * The model sometimes reports part of a tracked road user as another one. The
  * doubt ends by the time that a level can rise, so no warning is delayed.
  */
 function isPossibleDuplicate(track: Track): boolean {
-  return track.startedOverlapped && track.strongCount < RAISE_INFERENCE_COUNT;
+  return track.startedOverlapped && !isConfirmed(track);
 }
 
 export function acceptsWeakDetections(track: Track, t: number): boolean {

@@ -17,6 +17,8 @@ const MAX_STRONG_DISTANCE = 1;
 const MAX_WEAK_DISTANCE = 0.7;
 /** A weak box much taller than expected includes scenery, such as a tree. */
 const MAX_WEAK_HEIGHT_RATIO = 1.3;
+/** Limits growth since the last strong detection, which small steps could evade. */
+const MAX_WEAK_GROWTH = 1.7;
 const WEAK_DETECTION_COST = 0.3;
 const COST_PER_MISSED_SEC = 1;
 /** A track seen once has no velocity of its own, so its prediction is poor. */
@@ -32,6 +34,7 @@ interface SearchRegion {
   toleranceY: number;
   /** As a difference between logarithms of the height. */
   toleranceScale: number;
+  maxWeakHeight: number;
 }
 
 function createSearchRegion(track: Track, t: number): SearchRegion {
@@ -46,6 +49,10 @@ function createSearchRegion(track: Track, t: number): SearchRegion {
     toleranceX: box.w + driftPerSec * elapsedSec,
     toleranceY: 0.25 * box.h + 0.01,
     toleranceScale: 0.2 + 0.6 * elapsedSec,
+    maxWeakHeight: Math.min(
+      MAX_WEAK_HEIGHT_RATIO * box.h,
+      MAX_WEAK_GROWTH * track.lastStrongHeight
+    ),
   };
 }
 
@@ -75,7 +82,7 @@ function getMatchCost(
   box: Box,
   isStrong: boolean
 ): number | null {
-  if (!isStrong && box.h > MAX_WEAK_HEIGHT_RATIO * region.box.h) return null;
+  if (!isStrong && box.h > region.maxWeakHeight) return null;
   const distance = getDistance(region, box);
   const iou = getIou(region.box, box);
   const isMatch =

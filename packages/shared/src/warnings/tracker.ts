@@ -8,6 +8,7 @@ import { matchDetections } from './trackMatching';
 
 const TRACK_TIMEOUT_MS = 1000;
 const MIN_OVERLAPPED_SHARE = 0.6;
+const MIN_DUPLICATE_SHARE = 0.7;
 
 export interface Tracker {
   /** Returns the live tracks, oldest first. Each keeps its object identity. */
@@ -32,6 +33,16 @@ function isOverlapped(
   return overlappedArea >= MIN_OVERLAPPED_SHARE * getArea(box);
 }
 
+/** Whether either box lies mostly inside the other. */
+function isDuplicate(a: RawDetection, b: RawDetection): boolean {
+  const sharedArea = getIntersectionArea(a.box, b.box);
+  return (
+    sharedArea > 0 &&
+    canBeConfused(a.cls, b.cls) &&
+    sharedArea >= MIN_DUPLICATE_SHARE * Math.min(getArea(a.box), getArea(b.box))
+  );
+}
+
 /** A detection under `scoreThreshold` can continue a track but not start one. */
 export function createTracker(scoreThreshold: number): Tracker {
   let tracks: Track[] = [];
@@ -40,7 +51,13 @@ export function createTracker(scoreThreshold: number): Tracker {
 
   return {
     update(t, detections) {
-      const matches = matchDetections(t, tracks, detections, isStrong);
+      const strongDetections = detections.filter(isStrong);
+      const distinctDetections = detections.filter(
+        detection =>
+          isStrong(detection) ||
+          !strongDetections.some(strong => isDuplicate(detection, strong))
+      );
+      const matches = matchDetections(t, tracks, distinctDetections, isStrong);
       for (const track of tracks) {
         const detection = matches.get(track);
         track.isDetected = detection !== undefined;
@@ -50,8 +67,8 @@ export function createTracker(scoreThreshold: number): Tracker {
 
       const matchedTracks = [...matches.keys()];
       const matchedDetections = new Set(matches.values());
-      for (const detection of detections) {
-        if (!isStrong(detection) || matchedDetections.has(detection)) continue;
+      for (const detection of strongDetections) {
+        if (matchedDetections.has(detection)) continue;
         tracks.push(
           createTrack(t, detection, {
             id: nextId++,

@@ -27,6 +27,17 @@ it('does not let a weak bicycle rename a strong person', () => {
   expect(mergeRiders(detections, SCORE_THRESHOLD)).toEqual(detections);
 });
 
+it('absorbs a weak second box of the rider without growing', () => {
+  const tallBox = {
+    ...RIDER,
+    score: 0.3,
+    box: { ...RIDER.box, y: 0.4, h: 0.32 },
+  };
+  expect(mergeRiders([tallBox, RIDER, BICYCLE], SCORE_THRESHOLD)).toEqual(
+    mergeRiders([RIDER, BICYCLE], SCORE_THRESHOLD)
+  );
+});
+
 it('includes a passenger', () => {
   const passenger = { ...RIDER, box: { ...RIDER.box, x: 0.42 } };
   expect(

@@ -19,6 +19,19 @@ it.each([
   expect(drive.repeatInference(15, [detection]).level).toBe(level);
 });
 
+it.each([
+  ['strong', 0.9, 'red'],
+  ['weak', 0.4, 'green'],
+])('a car that grows on %s detections (score %d) is %s', (_, score, level) => {
+  const drive = startTestDrive({ warningStyle: 'speed-aware' });
+  drive.reportSpeed(36);
+  drive.repeatInference(3, [createRoadUser('car', 2 / 26)]);
+  for (let depthM = 25; depthM > 16; depthM--) {
+    drive.runInference([{ ...createRoadUser('car', 2 / depthM), score }]);
+  }
+  expect(drive.getStatus().banner.id).toBe(level);
+});
+
 it('follows the standard rule when the speed is unknown', () => {
   const drive = startTestDrive({ warningStyle: 'speed-aware' });
   drive.repeatInference(3, [PERSON_BESIDE]);

@@ -76,6 +76,30 @@ describe('weak detections', () => {
     expect(drive.repeatInference(5, [WEAK_CAR]).level).toBe('yellow');
   });
 
+  it('do not raise the level of a track with one strong detection', () => {
+    const drive = startTestDrive();
+    drive.runInference([RED_CAR]);
+    expect(drive.repeatInference(5, [WEAK_CAR]).detections).toMatchObject([
+      { level: 'green' },
+    ]);
+  });
+
+  it('raise the level of a confirmed track', () => {
+    const drive = startTestDrive();
+    drive.repeatInference(3, [createRoadUser('car', 0.34)]);
+    expect(drive.repeatInference(3, [WEAK_CAR]).level).toBe('red');
+  });
+
+  it('do not take a track from a strong detection of the same road user', () => {
+    const drive = startTestDrive();
+    drive.repeatInference(5, [RED_CAR]);
+    const result = drive.repeatInference(5, [
+      WEAK_CAR,
+      createRoadUser('car', 0.3),
+    ]);
+    expect(result.detections).toMatchObject([{ trackId: 1, score: 0.9 }]);
+  });
+
   it('do not keep a single strong detection alive for long', () => {
     const drive = startTestDrive();
     drive.runInference([RED_CAR]);
