@@ -16,12 +16,15 @@ import {
 import {
   addCalibrationSample,
   CAMERA_HEIGHT_M,
+  getHorizon,
   type MountCalibration,
 } from './mountCalibration';
 import { predictPath, type EgoMotion } from './path';
 import type { AngularBox } from './projection';
 import { measureSpacing, type Spacing } from './spacing';
 
+/** How far above the horizon a hill can lift the road, as a tangent. */
+const MAX_ROAD_RISE = 0.03;
 const MAX_STRAIGHT_YAW_RATE = 0.02;
 const MIN_CALIBRATION_SPEED_MPS = 5;
 const MAX_CALIBRATION_DEPTH_M = 50;
@@ -35,6 +38,12 @@ export interface SpacingEstimator {
     box: AngularBox,
     ego: EgoMotion
   ): Spacing;
+}
+
+/** True for a sign, a bridge or a roof that the model took for a road user. */
+function isAboveRoad(box: AngularBox, mount: MountCalibration): boolean {
+  const horizon = getHorizon(mount);
+  return horizon !== null && box.bottom < horizon - MAX_ROAD_RISE;
 }
 
 function isDrivingStraight({ speedMps, yawRateRadPerSec }: EgoMotion): boolean {
@@ -86,7 +95,10 @@ export function createSpacingEstimator(
       const footprint = locateRoadUser(cls, box, size, mount);
       const { depthM, isHeightUnreliable } = footprint;
       addMotionSample(history, t, box, footprint);
-      const motion = measureMotion(history, footprint);
+      // Without motion, a road user is neither followed nor on a collision course.
+      const motion = isAboveRoad(box, mount)
+        ? null
+        : measureMotion(history, footprint);
       const path = predictPath(depthM, ego, mount);
       const spacing = measureSpacing(
         cls,

@@ -164,6 +164,17 @@ describe('watched time', () => {
   });
 });
 
+it('records no following time behind a box above the horizon', () => {
+  const drive = startTestDrive();
+  const nextLaneCars = [0.25, 0.7].map(x =>
+    createDetection('car', { x, y: 0.49, w: 0.08, h: 0.08 })
+  );
+  const sign = createDetection('car', { x: 0.48, y: 0.35, w: 0.04, h: 0.035 });
+  drive.reportSpeed(50);
+  drive.repeatInference(30, [...nextLaneCars, sign]);
+  expect(drive.buildSession().followingSec).toBe(0);
+});
+
 it('records no following time behind our own bonnet', () => {
   const drive = startTestDrive();
   drive.reportSpeed(50);
