@@ -37,7 +37,8 @@ export function updateLevels(
 
     const { cls } = track;
     const proximityLevel = getProximityLevel(cls, track.box);
-    if (track.detectionCount === 1 && proximityLevel === 'green') {
+    if (roadUser.isGreenCountPending && roadUser.visibleBox) {
+      roadUser.isGreenCountPending = false;
       eventLog.countGreenTrack();
     }
     const hasShortGap = gap?.leadId === track.id && gap.isPersistentlyShort;

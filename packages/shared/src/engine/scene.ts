@@ -10,6 +10,7 @@ import { createSpacingEstimator } from '../spacing/spacingEstimator';
 import type { CameraGeometry, Orientation, RawDetection } from '../types';
 import { getViewOrientation } from '../vision/modelLayout';
 import { createLevelSmoother } from '../warnings/levelSmoother';
+import { getProximityLevel } from '../warnings/proximityLevel';
 import type { RoadUser } from '../warnings/roadUser';
 import type { Track } from '../warnings/track';
 import { getVisibleBox } from '../warnings/trackConfidence';
@@ -43,7 +44,7 @@ export function createScene(scoreThreshold: number): Scene {
       track,
       spacingEstimator,
       levelSmoother: createLevelSmoother(),
-      visibleBox: track.box,
+      visibleBox: getVisibleBox(track, t),
       spacing: spacingEstimator.update(
         t,
         track.cls,
@@ -51,6 +52,7 @@ export function createScene(scoreThreshold: number): Scene {
         ego
       ),
       level: 'green',
+      isGreenCountPending: getProximityLevel(track.cls, track.box) === 'green',
     };
     roadUsers.set(track, roadUser);
     return roadUser;

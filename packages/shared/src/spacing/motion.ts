@@ -1,5 +1,5 @@
 // Measures a track's motion relative to the car from its recent boxes.
-import { fitLine } from './estimators';
+import { fitLine, isSignificant } from './estimators';
 import type { Footprint } from './footprint';
 import type { AngularBox } from './projection';
 
@@ -9,6 +9,8 @@ const MIN_SPAN_MS = 400;
 const MIN_SAMPLE_COUNT = 3;
 /** A box that changes size by more than this at once shows something else. */
 const MAX_SIZE_STEP = 1.6;
+/** A vehicle's width confirms its height by growing at this share of the rate. */
+const MIN_WIDTH_GROWTH_SHARE = 0.5;
 
 /** Parallel arrays, oldest sample first. */
 export interface MotionHistory {
@@ -81,28 +83,53 @@ export function addMotionSample(
   }
 }
 
+/** Relative growth of a box per second, and its standard error. */
+interface Growth {
+  rate: number;
+  error: number;
+}
+
+function fitGrowth(timesMs: number[], inverseSizes: number[]): Growth {
+  const { value, slopePerSec, slopeError } = fitLine(timesMs, inverseSizes);
+  return { rate: -slopePerSec / value, error: Math.abs(slopeError / value) };
+}
+
+function measureGrowth(
+  { timesMs, inverseHeights, inverseWidths }: MotionHistory,
+  footprint: Footprint,
+  isVehicle: boolean
+): Growth {
+  if (footprint.isHeightUnreliable) return fitGrowth(timesMs, inverseWidths);
+  // Height is the better measure: width also grows when a vehicle turns.
+  const height = fitGrowth(timesMs, inverseHeights);
+  if (!isVehicle) return height;
+
+  // Height that outgrows width is partly the box taking in a shadow.
+  const width = fitGrowth(timesMs, inverseWidths);
+  const differenceError = Math.hypot(height.error, width.error);
+  return isSignificant(height.rate - width.rate, differenceError) &&
+    width.rate < MIN_WIDTH_GROWTH_SHARE * height.rate
+    ? { ...height, rate: (height.rate + width.rate) / 2 }
+    : height;
+}
+
 /** Returns null until the history is long enough. */
 export function measureMotion(
   history: MotionHistory,
-  footprint: Footprint
+  footprint: Footprint,
+  isVehicle: boolean
 ): Motion | null {
   const { timesMs } = history;
   const spanMs = timesMs[timesMs.length - 1] - timesMs[0];
   if (timesMs.length < MIN_SAMPLE_COUNT || spanMs < MIN_SPAN_MS) return null;
 
-  const { depthM, heightM, isHeightUnreliable } = footprint;
-  // Height is the better measure: width also grows when a vehicle turns.
-  const inverseSize = fitLine(
-    timesMs,
-    isHeightUnreliable ? history.inverseWidths : history.inverseHeights
-  );
-  if (inverseSize.value <= 0) return null;
-  const metresPerUnit = depthM / inverseSize.value;
+  const { depthM, heightM } = footprint;
+  const growth = measureGrowth(history, footprint, isVehicle);
   const leftEdge = fitLine(timesMs, history.leftEdges);
   const rightEdge = fitLine(timesMs, history.rightEdges);
   return {
-    closingSpeedMps: -inverseSize.slopePerSec * metresPerUnit,
-    closingSpeedErrorMps: inverseSize.slopeError * metresPerUnit,
+    closingSpeedMps: depthM * growth.rate,
+    closingSpeedErrorMps: depthM * growth.error,
     leftEdgeSpeedMps: heightM * leftEdge.slopePerSec,
     rightEdgeSpeedMps: heightM * rightEdge.slopePerSec,
     edgeSpeedErrorMps:

@@ -98,7 +98,7 @@ export function createSpacingEstimator(
       // Without motion, a road user is neither followed nor on a collision course.
       const motion = isAboveRoad(box, mount)
         ? null
-        : measureMotion(history, footprint);
+        : measureMotion(history, footprint, isFourWheeler(cls));
       const path = predictPath(depthM, ego, mount);
       const spacing = measureSpacing(
         cls,

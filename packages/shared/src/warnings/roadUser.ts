@@ -14,6 +14,8 @@ export interface RoadUser {
   /** As of the latest detection. */
   spacing: Spacing;
   level: WarningLevel;
+  /** True from a green-sized first box until the track is drawn and counted. */
+  isGreenCountPending: boolean;
 }
 
 export function getVisibleDetections(

@@ -5,6 +5,7 @@ import { clipToFrame, getArea } from './boxGeometry';
 import { RAISE_INFERENCE_COUNT } from './levelSmoother';
 import { predictBox, type Track } from './track';
 
+const TRACK_TIMEOUT_MS = 1000;
 const WEAK_SUPPORT_MS_PER_STRONG_DETECTION = 1500;
 const MAX_WEAK_SUPPORT_MS = 15_000;
 const DRAW_MS_PER_STRONG_DETECTION = 100;
@@ -24,10 +25,15 @@ export function countsTowardsLevel(track: Track): boolean {
 
 /**
  * The model sometimes reports part of a tracked road user as another one. The
- * doubt ends by the time that a level can rise, so no warning is delayed.
+ * doubt ends after three strong detections in a row, as soon as a level can rise.
  */
 function isPossibleDuplicate(track: Track): boolean {
   return track.startedOverlapped && !isConfirmed(track);
+}
+
+export function hasExpired(track: Track, t: number): boolean {
+  if (isPossibleDuplicate(track)) return !track.isDetected;
+  return t - track.lastSeenT > TRACK_TIMEOUT_MS;
 }
 
 export function acceptsWeakDetections(track: Track, t: number): boolean {

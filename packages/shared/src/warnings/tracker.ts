@@ -4,10 +4,10 @@ import { getMedian } from '../vision/scan/statistics';
 import { getArea, getIntersectionArea } from './boxGeometry';
 import { canBeConfused } from './classes';
 import { createTrack, updateTrack, type Track } from './track';
+import { hasExpired } from './trackConfidence';
 import { matchDetections } from './trackMatching';
 
-const TRACK_TIMEOUT_MS = 1000;
-const MIN_OVERLAPPED_SHARE = 0.6;
+const MIN_OVERLAPPED_SHARE = 0.4;
 const MIN_DUPLICATE_SHARE = 0.7;
 
 export interface Tracker {
@@ -63,7 +63,7 @@ export function createTracker(scoreThreshold: number): Tracker {
         track.isDetected = detection !== undefined;
         if (detection) updateTrack(track, t, detection, isStrong(detection));
       }
-      tracks = tracks.filter(track => t - track.lastSeenT <= TRACK_TIMEOUT_MS);
+      tracks = tracks.filter(track => !hasExpired(track, t));
 
       const matchedTracks = [...matches.keys()];
       const matchedDetections = new Set(matches.values());

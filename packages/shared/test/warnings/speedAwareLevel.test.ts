@@ -1,5 +1,10 @@
 // Whole scenarios in metres and km/h are in the tools package's tests.
-import { createRoadUser, RED_CAR, startTestDrive } from '../engine/testDrive';
+import {
+  createDetection,
+  createRoadUser,
+  RED_CAR,
+  startTestDrive,
+} from '../engine/testDrive';
 
 const PERSON_AHEAD = createRoadUser('person', 0.35);
 const PERSON_BESIDE = createRoadUser('person', 0.35, 0.85);
@@ -30,6 +35,17 @@ it.each([
     drive.runInference([{ ...createRoadUser('car', 2 / depthM), score }]);
   }
   expect(drive.getStatus().banner.id).toBe(level);
+});
+
+it('does not turn red for a box that grows only in height', () => {
+  const drive = startTestDrive({ warningStyle: 'speed-aware' });
+  drive.reportSpeed(30);
+  for (let depthM = 28; depthM > 20; depthM -= 0.8) {
+    drive.runInference([
+      createDetection('car', { x: 0.475, y: 0.49, w: 0.05, h: 2 / depthM }),
+    ]);
+  }
+  expect(drive.alertTimes).toEqual([]);
 });
 
 it('follows the standard rule when the speed is unknown', () => {

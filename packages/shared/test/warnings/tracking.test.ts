@@ -49,6 +49,16 @@ describe('starting a track', () => {
       expect(result.detections).toHaveLength(1);
     });
 
+    it('ignores strong detections that are not consecutive', () => {
+      const drive = startTestDrive();
+      for (let index = 0; index < 5; index++) {
+        drive.runInference([person]);
+        expect(drive.runInference([person, lowerHalf]).detections).toHaveLength(
+          1
+        );
+      }
+    });
+
     it('does not delay the red of a second person', () => {
       const drive = startTestDrive();
       drive.repeatInference(5, [person]);
