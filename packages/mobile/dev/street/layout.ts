@@ -13,8 +13,7 @@ export type Side = keyof typeof KERB_X;
 export const SIDES: Side[] = ['left', 'right'];
 
 export const CROSSING_Z: Interval = [-1.7, 1.7];
-export const SIDE_STREET_Z: Interval = [-7.5, -2];
-export const STOP_LINE_Z = -8.6;
+export const SIDE_STREET_Z: Interval = [-10.5, -2];
 /** The car ahead waits at this second signal while we wait at the junction. */
 export const SECOND_SIGNAL_Z = 33;
 

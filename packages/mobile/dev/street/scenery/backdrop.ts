@@ -7,6 +7,8 @@ import skylineUrl from '../sprites/skyline.svg';
 
 const SKYLINE_SPRITE = await loadSprite(skylineUrl, 900);
 const SKYLINE_DEPTH_M = 1000;
+/** Warm, because the model takes a smooth blue-grey road for a windscreen. */
+const ASPHALT_COLORS = ['#96908a', '#89837c', '#847e77'];
 const GROUND_HAZE_START_DEPTH_M = 30;
 const BONNET_BITMAP = await loadBitmap(bonnetUrl);
 /** The share of the picture's height that the bonnet and dashboard cover. */
@@ -35,12 +37,7 @@ export function drawBackdrop(view: View): void {
     '#fbe9d5',
   ]);
   drawSprite(view, SKYLINE_SPRITE, [0, 0, view.cameraZ + SKYLINE_DEPTH_M]);
-  fillGradient(view, view.horizonY, view.height, [
-    '#94949b',
-    '#777982',
-    '#686b75',
-    '#60636e',
-  ]);
+  fillGradient(view, view.horizonY, view.height, ASPHALT_COLORS);
 }
 
 export function drawGroundHaze(view: View): void {

@@ -6,10 +6,8 @@ import {
   LANE_HALF_WIDTH_M,
   MEDIAN_X,
   ONCOMING_LANE_X,
-  SECOND_SIGNAL_Z,
   SIDES,
   SIDE_STREET_Z,
-  STOP_LINE_Z,
   type Interval,
 } from '../layout';
 import {
@@ -30,7 +28,7 @@ const PAVEMENT_Z: Interval = [
   SIDE_STREET_Z[1],
   BLOCK_LENGTH_M + SIDE_STREET_Z[0],
 ];
-const LANE_Z: Interval = [CROSSING_Z[1] + 0.7, BLOCK_LENGTH_M + STOP_LINE_Z];
+const LANE_Z: Interval = [CROSSING_Z[1] + 0.7, PAVEMENT_Z[1]];
 
 const RAISED_AREAS: { x: Interval; z: Interval; color: string }[] = [
   { x: [-60, KERB_X.left], z: PAVEMENT_Z, color: '#d3c7b8' },
@@ -79,9 +77,6 @@ function createMarkings(): Polygon[] {
     ...[MEDIAN_X[0] - 0.3, MEDIAN_X[1] + 0.2].map(x =>
       createLevelRectangle([x, x + 0.1], LANE_Z)
     ),
-    ...[LANE_Z[1], SECOND_SIGNAL_Z].map(z =>
-      createLevelRectangle([MEDIAN_X[1] + 0.2, KERB_X.right], [z, z + 0.35])
-    ),
     ...[12, 56, 92].map(createArrow),
   ];
 }
@@ -113,9 +108,9 @@ function createRaisedArea({
   ];
 }
 
-const WHEEL_TRACKS = [0, ONCOMING_LANE_X].flatMap(laneX =>
-  [laneX - 1, laneX + 0.5].map(x =>
-    createLevelRectangle([x, x + 0.5], [0, BLOCK_LENGTH_M])
+const TRAM_RAILS = [0, ONCOMING_LANE_X].flatMap(laneX =>
+  [laneX - 0.53, laneX + 0.5].map(x =>
+    createLevelRectangle([x, x + 0.03], [0, BLOCK_LENGTH_M])
   )
 );
 
@@ -126,9 +121,9 @@ const PAVING_JOINTS = SIDES.flatMap(side =>
 );
 
 export const ROAD_SHAPES: Shape[] = [
-  { color: '#20243009', polygons: WHEEL_TRACKS },
+  { color: '#00000038', polygons: TRAM_RAILS },
   {
-    color: '#a67a6e',
+    color: '#b87f6c',
     polygons: [
       createLevelRectangle(
         [LANE_HALF_WIDTH_M + 0.2, KERB_X.right - 0.15],
