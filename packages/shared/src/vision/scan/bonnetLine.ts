@@ -39,7 +39,7 @@ const MAX_TILT = 0.14;
 /** A bonnet is level or arched; a wide lens makes road markings sag. */
 const MIN_ARCH = -2;
 /** An outline this clean is bodywork, even with no dark dashboard below it. */
-const CLEAN_ARCH = { minArch: 2, minArchOverRoughness: 6.5 };
+const CLEAN_ARCH = { minArch: 2, minArchOverRoughness: 6.5, maxTilt: 0.08 };
 /** Asphalt, even in shade, has markings and wear, and a rougher outline. */
 const PLAIN_PANEL = { minUniformShare: 0.93, maxRoughness: 0.35 };
 /** How far a detection's top may lie from the edge that it confirms. */
@@ -54,6 +54,7 @@ function hasBonnetShape({ support, tilt, arch }: EdgeFeatures): boolean {
 
 function isCleanArch(edge: EdgeFeatures): boolean {
   return (
+    edge.tilt <= CLEAN_ARCH.maxTilt &&
     edge.arch >= CLEAN_ARCH.minArch &&
     edge.arch >= CLEAN_ARCH.minArchOverRoughness * edge.roughness
   );

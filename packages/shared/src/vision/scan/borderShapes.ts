@@ -36,8 +36,8 @@ const LIMITS = {
   },
 };
 const MAX_OVERHEAD_BOTTOM = 0.65;
-/** At night every unlit area is a dark shape, so its surround must be lit. */
-const MIN_SURROUND_LUMA = 45;
+/** At night every unlit area is a dark shape, so none is proposed. */
+const MIN_MEAN_LUMA = 55;
 const MAX_SMOOTH_SECOND_DIFFERENCE = 5;
 const MIN_OUTLINE_CONTRAST = 0.25;
 /** Luma inside relative to outside. Shade outdoors is lighter than this. */
@@ -48,7 +48,7 @@ const MAX_BLURRED_STEP_SHARE = 0.55;
 const OUTLINE_RADIUS_PX = 4;
 
 /** No shape that reaches into this area is proposed. */
-const ROAD_AHEAD: Box = { x: 0.35, y: 0.45, w: 0.3, h: 0.4 };
+const ROAD_AHEAD: Box = { x: 0.35, y: 0.45, w: 0.3, h: 0.45 };
 /** A shape that fills less of a detection is a part of that road user. */
 const MIN_DETECTION_FILL = 0.6;
 
@@ -115,7 +115,6 @@ function isOwnPart(image: Thumbnail, region: Region): boolean {
   const surroundLuma = getMedian(
     region.outline.map(point => luma[getPixelAcross(point, OUTLINE_RADIUS_PX)])
   );
-  if (surroundLuma < MIN_SURROUND_LUMA) return false;
   if (insideLuma <= MAX_DARK_RATIO * surroundLuma) {
     const limits = isOverhead(region) ? LIMITS.darkOverhead : LIMITS.dark;
     return isSolidObject(image, region, limits);
@@ -142,6 +141,7 @@ export function findBorderShapes(
   isBonnet: Uint8Array,
   roadUsers: readonly Box[]
 ): number[] {
+  if (getMean(Array.from(image.luma)) < MIN_MEAN_LUMA) return [];
   return findBorderRegions(image, isBonnet)
     .filter(
       region =>

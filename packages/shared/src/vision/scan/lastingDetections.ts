@@ -11,9 +11,11 @@ const MIN_FRAME_SHARE = 0.4;
 export const VEHICLE_CLASSES: RoadUserClass[] = ['car', 'truck', 'bus'];
 const MIN_BONNET_WIDTH = 0.6;
 const MIN_BONNET_BOTTOM = 0.94;
+/** A box around a bonnet may leave out the dashboard below it. */
+const MIN_FOREGROUND_BOTTOM = 0.8;
 /** Anything that stands on the road reaches up to about the horizon. */
 const MAX_ROAD_USER_TOP = 0.68;
-/** A vehicle near enough to span the bottom edge rises above the middle. */
+/** A vehicle near enough to span the foreground rises above the middle. */
 const MAX_NEAR_VEHICLE_TOP = 0.5;
 
 export interface LastingDetections {
@@ -27,22 +29,23 @@ export interface DetectionCounter {
   getLastingDetections(): LastingDetections;
 }
 
-function spansBottomEdge(box: Box): boolean {
-  return box.w >= MIN_BONNET_WIDTH && getBottom(box) >= MIN_BONNET_BOTTOM;
+function spansForeground(box: Box): boolean {
+  return box.w >= MIN_BONNET_WIDTH && getBottom(box) >= MIN_FOREGROUND_BOTTOM;
 }
 
 function isBonnet({ cls, box }: RawDetection): boolean {
   return (
     VEHICLE_CLASSES.includes(cls) &&
-    spansBottomEdge(box) &&
+    spansForeground(box) &&
+    getBottom(box) >= MIN_BONNET_BOTTOM &&
     box.y > MAX_ROAD_USER_TOP
   );
 }
 
 export function isRoadUser({ score, box }: RawDetection): boolean {
   // The detector also draws weak boxes around the bonnet and the road together.
-  return spansBottomEdge(box)
-    ? score >= SCORE_THRESHOLDS.normal && box.y <= MAX_NEAR_VEHICLE_TOP
+  return spansForeground(box)
+    ? score >= SCORE_THRESHOLDS.low && box.y <= MAX_NEAR_VEHICLE_TOP
     : score >= SCORE_THRESHOLDS.high && box.y <= MAX_ROAD_USER_TOP;
 }
 

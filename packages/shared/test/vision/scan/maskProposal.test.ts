@@ -129,6 +129,11 @@ describe.each([
   });
 });
 
+test('does not mask an unlit area at night', () => {
+  const scene = paintShape(street, createEllipse(0, 0.5, 0.2), BLACK);
+  expect(scanScene(scaleExposure(scene, 0.25))).not.toContain(true);
+});
+
 describe('with a bonnet in view', () => {
   const bonnet = createBonnet(0.82, 0.04);
   const withBonnet = (scene: Scene) =>
@@ -144,6 +149,14 @@ describe('with a bonnet in view', () => {
       scanScene(withBonnet(paintShape(street, stopLine, WHITE))),
       bonnet
     );
+  });
+
+  test('masks it despite a weak detection of the bonnet and road together', () => {
+    const weakCar = {
+      ...createCar({ x: 0, y: 0.45, w: 1, h: 0.52 }),
+      score: 0.5,
+    };
+    expectMaskToMatch(scanScene(withBonnet(street), [weakCar]), bonnet);
   });
 
   test('masks a holder that stands on the dashboard', () => {
