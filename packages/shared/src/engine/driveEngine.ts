@@ -91,6 +91,8 @@ const EMPTY_RESULT: InferenceResult = {
 export function createDriveEngine(options: DriveOptions): DriveEngine {
   const { warningStyle } = options;
   const scoreThreshold = SCORE_THRESHOLDS[options.sensitivity];
+  // A scan that found nothing leaves the bottom strip in force.
+  const savedMask = options.mask?.cells.includes(true) ? options.mask : null;
   const scene = createScene(scoreThreshold);
   const gapMeter = createGapMeter();
   const alertGate = createAlertGate();
@@ -119,8 +121,7 @@ export function createDriveEngine(options: DriveOptions): DriveEngine {
     camera,
   }: Inference): InferenceResult {
     const orientation = getViewOrientation(camera.aspect);
-    const mask =
-      options.mask?.orientation === orientation ? options.mask : null;
+    const mask = savedMask?.orientation === orientation ? savedMask : null;
     maskUsed ||= mask !== null;
 
     const ego = getEgoMotion(t);

@@ -23,11 +23,19 @@ describe('with a mask', () => {
   });
 
   it('does not apply the bottom strip', () => {
+    const cornerMask = {
+      ...BONNET_MASK,
+      cells: BONNET_MASK.cells.map((_, index) => index === 0),
+    };
+    expect(isKept({ y: 0.93, h: 0.06 }, cornerMask)).toBe(true);
+  });
+
+  it('leaves the bottom strip in force when it has no masked cell', () => {
     const emptyMask = {
       ...BONNET_MASK,
       cells: BONNET_MASK.cells.map(() => false),
     };
-    expect(isKept({ y: 0.93, h: 0.06 }, emptyMask)).toBe(true);
+    expect(isKept({ y: 0.93, h: 0.06 }, emptyMask)).toBe(false);
   });
 
   it('is used in the orientation that it was scanned in', () => {
