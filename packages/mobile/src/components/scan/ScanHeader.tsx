@@ -11,7 +11,7 @@ interface ScanHeaderProps {
   title: string;
   detail: string;
   onCancel(): void;
-  /** Buttons. They stay at the top because the bonnet is at the bottom. */
+  /** Buttons. */
   children?: ReactNode;
 }
 
@@ -23,21 +23,19 @@ export default function ScanHeader({
 }: ScanHeaderProps) {
   return (
     <OverlayPanel style={styles.panel}>
-      <Row style={styles.instruction}>
+      <Row>
         <IconButton icon="back" label="Back" onPress={onCancel} />
         <TitledText title={title} detail={detail} />
       </Row>
-      {children ? (
-        <Row gap="sm" style={styles.actions}>
-          {children}
-        </Row>
-      ) : null}
+      {children ? <Row gap="sm">{children}</Row> : null}
     </OverlayPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexWrap: 'wrap', paddingHorizontal: SPACE.sm },
-  instruction: { flexGrow: 100, flexShrink: 1, flexBasis: 280 },
-  actions: { flexGrow: 1 },
+  panel: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    paddingHorizontal: SPACE.sm,
+  },
 });

@@ -48,7 +48,7 @@ export default function ScanReview({
         onDraggingChange={setIsDragging}
       />
       <CameraOverlay>
-        <View style={isDragging && styles.faded}>
+        <View style={[styles.panel, isDragging && styles.faded]}>
           <ScanHeader
             title={
               cells.includes(true)
@@ -67,4 +67,13 @@ export default function ScanReview({
   );
 }
 
-const styles = StyleSheet.create({ faded: { opacity: 0.15 } });
+const styles = StyleSheet.create({
+  // The mask lies along the edges, so the centre is where the panel hides least.
+  panel: {
+    alignSelf: 'center',
+    width: '86%',
+    maxWidth: 360,
+    marginVertical: 'auto',
+  },
+  faded: { opacity: 0.15 },
+});
