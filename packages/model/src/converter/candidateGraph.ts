@@ -132,10 +132,8 @@ function mapToFrame(
   const lengths = bands.map(([, length]) => (length * cellCount) / viewLength);
   const coverage = applyRamp(
     reshape(positions, [...positions.shape, 1]),
-    createFloatConstant(
-      lengths.map((_, index) => getSum(lengths.slice(0, index)))
-    ),
-    createFloatConstant(lengths)
+    lengths.map((_, index) => getSum(lengths.slice(0, index))),
+    lengths.map((_, index) => getSum(lengths.slice(0, index + 1)))
   );
   const frameShares = createFloatConstant(
     bands.map(([length]) => length / frameLength)

@@ -1,7 +1,7 @@
 // Assembles the detector's graph, from a frame's pixels to candidate boxes.
 import type { Orientation } from '@gapwise/shared/types';
 import { FRAME_SIZES } from '@gapwise/shared/vision/modelLayout';
-import { applyRamp, multiply, subtract } from '../tflite/arithmetic';
+import { add, applyRamp, multiply, subtract } from '../tflite/arithmetic';
 import { applyOperator, type Tensor } from '../tflite/graph';
 import { concatenate, slice } from '../tflite/operations';
 import { serializeModel } from '../tflite/serialize';
@@ -15,9 +15,14 @@ import { DETAIL_LAYOUTS } from './viewLayout';
 /** Number of cells evaluated at strides 8, 16 and 32. */
 const DETAIL_CANDIDATE_COUNTS = [208, 40, 12];
 const OVERVIEW_CANDIDATE_COUNTS = [24, 8, 2];
-/** Overview scores fade in over these box heights; smaller boxes are imprecise. */
-const OVERVIEW_MIN_HEIGHT = 0.15;
-const OVERVIEW_FULL_SCORE_HEIGHT = 0.3;
+/**
+ * The overview confuses rows of parked cars with one vehicle, so its scores count
+ * only for tall boxes ahead. Each ramp is `[ignored at, fully weighted at]`.
+ */
+const OVERVIEW_WEIGHT = 0.85;
+const OVERVIEW_HEIGHT_RAMP = [0.25, 0.4] as const;
+const OVERVIEW_LEFT_RAMP = [0.15, 0.35] as const;
+const OVERVIEW_RIGHT_RAMP = [0.85, 0.65] as const;
 /** Black to white after normalization. */
 const IMAGE_RANGE = [-2.2, 2.7];
 
@@ -57,18 +62,23 @@ function detectInView(
   );
 }
 
-function attenuateSmallBoxes({
+function weightOverviewScores({
   xEdges,
   yEdges,
   scores,
 }: Candidates): Candidates {
   const heights = subtract(slice(yEdges, 1, 1, 2), slice(yEdges, 1, 0, 1));
-  const weights = applyRamp(
-    heights,
-    OVERVIEW_MIN_HEIGHT,
-    OVERVIEW_FULL_SCORE_HEIGHT - OVERVIEW_MIN_HEIGHT
+  const centersX = multiply(
+    add(slice(xEdges, 1, 0, 1), slice(xEdges, 1, 1, 2)),
+    0.5
   );
-  return { xEdges, yEdges, scores: multiply(scores, weights) };
+  const weights = [
+    OVERVIEW_WEIGHT,
+    applyRamp(heights, ...OVERVIEW_HEIGHT_RAMP),
+    applyRamp(centersX, ...OVERVIEW_LEFT_RAMP),
+    applyRamp(centersX, ...OVERVIEW_RIGHT_RAMP),
+  ];
+  return { xEdges, yEdges, scores: weights.reduce<Tensor>(multiply, scores) };
 }
 
 /**
@@ -85,7 +95,7 @@ export function convertModel(
   const rows = [
     ...detectInView(detail, heads, DETAIL_CANDIDATE_COUNTS, ranges),
     ...detectInView(overview, heads, OVERVIEW_CANDIDATE_COUNTS, ranges).map(
-      attenuateSmallBoxes
+      weightOverviewScores
     ),
   ].map(({ xEdges, yEdges, scores }) =>
     concatenate([xEdges, yEdges, scores], 1)

@@ -87,8 +87,14 @@ export function parseOutputLayers({
         return { kind: 'concatenation', name, inputs };
       case 'LeakyRelu':
         return { kind: 'leakyRelu', name, inputs };
-      case 'MaxPool':
-        return { kind: 'maxPool', name, inputs };
+      case 'MaxPool': {
+        // Pooling before the activation gives the same values from a quarter of the work.
+        const [activation] = inputs;
+        return {
+          ...activation,
+          inputs: [{ kind: 'maxPool', name, inputs: activation.inputs }],
+        };
+      }
       case 'ResizeBilinear': {
         const [outputSize] = constants.get(input[1])!.values;
         const outputStride = SOURCE_INPUT_SIZE / outputSize;

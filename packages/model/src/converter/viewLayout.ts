@@ -17,9 +17,9 @@ export interface ViewLayout {
 export const DETAIL_LAYOUTS: Record<Orientation, ViewLayout> = {
   landscape: {
     columns: [
-      [96, 64],
-      [320, 320],
-      [96, 64],
+      [160, 128],
+      [192, 192],
+      [160, 128],
     ],
     rows: [
       [72, 36],

@@ -26,11 +26,20 @@ export const divide = defineBinaryOperator('DIV');
 export const clampMin = defineBinaryOperator('MAXIMUM');
 const clampMax = defineBinaryOperator('MINIMUM');
 
-/** Rises linearly from 0 at `start` to 1 at `start + length`; flat outside. */
+/**
+ * Goes linearly from 0 at `start` to 1 at `end`, and is flat outside. Lists give
+ * one ramp for each index of the last axis.
+ */
 export function applyRamp(
   input: Tensor,
-  start: Tensor | number,
-  length: Tensor | number
+  start: number | number[],
+  end: number | number[]
 ): Tensor {
-  return clampMax(clampMin(divide(subtract(input, start), length), 0), 1);
+  const starts = [start].flat();
+  const lengths = [end].flat().map((value, index) => value - starts[index]);
+  const progress = divide(
+    subtract(input, createFloatConstant(starts)),
+    createFloatConstant(lengths)
+  );
+  return clampMax(clampMin(progress, 0), 1);
 }

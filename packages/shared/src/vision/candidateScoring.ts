@@ -9,21 +9,23 @@ import {
 
 /** Weaker detections would keep tracks alive on background clutter. */
 const MIN_RAW_SCORE = 0.24;
-/** Legs and bags score weakly as bicycles, and would make walkers cyclists. */
-const MIN_TWO_WHEELER_RAW_SCORE = 0.33;
+/** A close person who is cut off by the frame or by others scores very low. */
+const MIN_CLOSE_PERSON_RAW_SCORE = 0.14;
+const CLOSE_PERSON_HEIGHT = 0.2;
 /**
  * NanoDet's score also estimates how well the box fits, so it is lower than a
  * probability. This exponent maps a raw 0.43 to 0.5.
  */
 const CALIBRATION_EXPONENT = 1.25;
 
-/** Buildings and signs score as trains and boats too; vehicles do not. */
-const OTHER_CLASS_PENALTY = 0.5;
+/** Buildings and signs score as trains and boats too; road users do not. */
+const OTHER_CLASS_PENALTY = 0.6;
 /** Weight of the bus and truck scores, and that weight for a roadside structure. */
 const HEAVY_WEIGHT = 1.1;
-const STRUCTURE_HEAVY_WEIGHT = 0.35;
+const STRUCTURE_HEAVY_WEIGHT = 0.42;
 /** A confident bus or truck keeps this share of its score in any position. */
 const MIN_HEAVY_SHARE = 0.8;
+/** Leaves a box too weak to start a track, but able to continue one. */
 const OWN_CAR_WEIGHT = 0.6;
 
 /** Rises linearly from 0 at `start` to 1 at `end`; flat outside. */
@@ -43,6 +45,16 @@ function getStructureLikeness(box: Box): number {
 /** Whether `box` spans the bottom of the frame like a bonnet or dashboard. */
 function isShapedLikeOwnCar(box: Box, aspect: number): boolean {
   return box.w > 0.88 && getBottom(box) > 0.88 && box.w * aspect > 1.6 * box.h;
+}
+
+/** Whether `box` hangs from a top corner, like a mirror or the phone's holder. */
+function isShapedLikeMirror({ x, y, w }: Box): boolean {
+  return y < 0.06 && (x < 0.03 || x + w > 0.97);
+}
+
+function scorePerson(person: number, other: number, box: Box): number {
+  const score = person - OTHER_CLASS_PENALTY * other;
+  return isShapedLikeMirror(box) ? score * OWN_CAR_WEIGHT : score;
 }
 
 /** A close vehicle's score splits between the three classes, so they are pooled. */
@@ -78,7 +90,8 @@ export function scoreCandidates(
       w: rows[row + COLUMNS.right] - x,
       h: rows[row + COLUMNS.bottom] - y,
     };
-    const person = rows[row + COLUMNS.person];
+    const other = rows[row + COLUMNS.other];
+    const person = scorePerson(rows[row + COLUMNS.person], other, box);
     const bicycle = rows[row + COLUMNS.bicycle];
     const twoWheeler = Math.max(bicycle, rows[row + COLUMNS.motorcycle]);
     const car = rows[row + COLUMNS.car];
@@ -86,13 +99,7 @@ export function scoreCandidates(
     const truck = rows[row + COLUMNS.truck];
 
     let cls: RoadUserClass = bus > truck ? 'bus' : 'truck';
-    let rawScore = scoreVehicle(
-      car,
-      bus,
-      truck,
-      rows[row + COLUMNS.other],
-      box
-    );
+    let rawScore = scoreVehicle(car, bus, truck, other, box);
     if (car >= bus && car >= truck) {
       cls = 'car';
       if (isShapedLikeOwnCar(box, aspect)) rawScore *= OWN_CAR_WEIGHT;
@@ -101,12 +108,15 @@ export function scoreCandidates(
       cls = 'person';
       rawScore = person;
     }
-    if (twoWheeler > rawScore && twoWheeler >= MIN_TWO_WHEELER_RAW_SCORE) {
+    if (twoWheeler > rawScore) {
       cls = twoWheeler === bicycle ? 'bicycle' : 'motorcycle';
       rawScore = twoWheeler;
     }
 
-    if (rawScore >= MIN_RAW_SCORE) {
+    const isClosePerson = cls === 'person' && box.h >= CLOSE_PERSON_HEIGHT;
+    if (
+      rawScore >= (isClosePerson ? MIN_CLOSE_PERSON_RAW_SCORE : MIN_RAW_SCORE)
+    ) {
       const score = 1 - (1 - rawScore) ** CALIBRATION_EXPONENT;
       candidates.push({ cls, score, box });
     }

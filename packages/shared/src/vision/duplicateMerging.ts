@@ -3,9 +3,15 @@
 import type { Box, RawDetection, RoadUserClass } from '../types';
 import { getArea, getIntersectionArea } from '../warnings/boxGeometry';
 
-const MIN_DUPLICATE_IOU = 0.5;
+const MIN_DUPLICATE_IOU = 0.42;
 /** A vehicle box this far inside a stronger one is a part of that vehicle. */
-const MIN_PART_SHARE = 0.8;
+const MIN_PART_SHARE = 0.7;
+/**
+ * A vehicle hides what is behind it, so a box around a stronger vehicle is
+ * usually scenery. It is only weakened, as the inner box may be the false one.
+ */
+const MIN_ENCLOSED_SHARE = 0.8;
+const ENCLOSING_WEIGHT = 0.75;
 
 /** Detections of different families never suppress each other. */
 export const CLASS_FAMILIES = {
@@ -42,7 +48,7 @@ function addCandidate(clusters: Cluster[], candidate: RawDetection): void {
   const area = getArea(box);
   const left = box.x;
   const right = left + box.w;
-  // Without a JIT, an indexed loop is several times as fast as for...of.
+  let scoreWeight = 1;
   for (let index = 0; index < clusters.length; index++) {
     const cluster = clusters[index];
     if (cluster.left >= right || cluster.right <= left) continue;
@@ -54,10 +60,14 @@ function addCandidate(clusters: Cluster[], candidate: RawDetection): void {
       addVote(cluster, candidate);
       return;
     }
-    if (family === 'vehicle' && overlap > MIN_PART_SHARE * area) return;
+    if (family !== 'vehicle') continue;
+    if (overlap > MIN_PART_SHARE * area) return;
+    if (overlap > MIN_ENCLOSED_SHARE * getArea(best.box)) {
+      scoreWeight = ENCLOSING_WEIGHT;
+    }
   }
   clusters.push({
-    best: candidate,
+    best: { ...candidate, score: score * scoreWeight },
     left,
     right,
     meanBox: { ...box },
@@ -65,7 +75,7 @@ function addCandidate(clusters: Cluster[], candidate: RawDetection): void {
   });
 }
 
-/** Returns one detection for each road user, strongest first. */
+/** Returns one detection for each road user. */
 export function mergeDuplicates(
   candidates: readonly RawDetection[]
 ): RawDetection[] {
