@@ -23,7 +23,7 @@ const PAM_HEADER = /^P7\nWIDTH (\d+)\nHEIGHT (\d+)\n.*?ENDHDR\n/s;
 const MAX_PAM_HEADER_BYTES = 128;
 
 /** Splits concatenated RGBA PAM images, whose headers state their size. */
-async function* parsePamStream(
+export async function* parsePamStream(
   stream: AsyncIterable<Buffer>
 ): AsyncGenerator<SourceImage> {
   let chunks: Buffer[] = [];
