@@ -71,6 +71,8 @@ const END_WALL_SHADE = 0.1;
 const ROOF_COLOR = '#6b6f80';
 const CHIMNEY_COLOR = '#b9785f';
 
+/** Beyond this, the windows of a street facade are about a pixel wide. */
+const MAX_DETAIL_DEPTH_M = 65;
 const HOUSES_PER_SIDE = 11;
 const HOUSE_DEPTH_M = 10;
 const ROOF_HEIGHT_M = 2;
@@ -183,12 +185,24 @@ function createHouseObject(house: House): SceneObject {
     style,
     FACADE_SHADE[side]
   );
-  const shapes = [
+  const addRoofAndEndWall = (facade: Shape[]) => [
     ...createRoof(house),
-    ...streetFacade,
+    ...facade,
     ...createEndWall(house),
   ];
-  return { z: farZ, draw: view => fillShapes(view, shapes, nearZ) };
+  const nearShapes = addRoofAndEndWall(streetFacade);
+  // Walls and bands are single polygons; windows and stripes are repeated.
+  const farShapes = addRoofAndEndWall(
+    streetFacade.filter(shape => shape.polygons.length === 1)
+  );
+
+  return {
+    z: farZ,
+    draw(view) {
+      const isNear = nearZ - view.cameraZ < MAX_DETAIL_DEPTH_M;
+      fillShapes(view, isNear ? nearShapes : farShapes, nearZ);
+    },
+  };
 }
 
 function createShadow({ side, nearZ, farZ, style }: House): Polygon {
