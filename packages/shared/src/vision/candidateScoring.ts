@@ -14,9 +14,9 @@ const MIN_CLOSE_PERSON_RAW_SCORE = 0.14;
 const CLOSE_PERSON_HEIGHT = 0.2;
 /**
  * NanoDet's score also estimates how well the box fits, so it is lower than a
- * probability. This exponent maps a raw 0.43 to 0.5.
+ * probability. This exponent maps a raw 0.42 to 0.5.
  */
-const CALIBRATION_EXPONENT = 1.25;
+const CALIBRATION_EXPONENT = 1.26;
 
 /** Buildings and signs score as trains and boats too; road users do not. */
 const OTHER_CLASS_PENALTY = 0.6;
@@ -24,9 +24,9 @@ const OTHER_CLASS_PENALTY = 0.6;
 const HEAVY_WEIGHT = 1.1;
 const STRUCTURE_HEAVY_WEIGHT = 0.42;
 /** A confident bus or truck keeps this share of its score in any position. */
-const MIN_HEAVY_SHARE = 0.8;
-/** Leaves a box too weak to start a track, but able to continue one. */
-const OWN_CAR_WEIGHT = 0.6;
+const MIN_HEAVY_SHARE = 0.9;
+/** Leaves most boxes too weak to start a track, but able to continue one. */
+const OWN_CAR_WEIGHT = 0.65;
 
 /** Rises linearly from 0 at `start` to 1 at `end`; flat outside. */
 function applyRamp(value: number, start: number, end: number): number {
@@ -35,16 +35,16 @@ function applyRamp(value: number, start: number, end: number): number {
 }
 
 /** From 0 to 1: how much `box` is tall and beside the road, like a shelter. */
-function getStructureLikeness(box: Box): number {
-  return (
-    applyRamp(box.h, 0.25, 0.4) *
-    applyRamp(Math.abs(getCenterX(box) - 0.5), 0.2, 0.325)
-  );
+function getStructureLikeness(box: Box, isClearlyCar: boolean): number {
+  const tallness = isClearlyCar
+    ? applyRamp(box.h, 0.25, 0.4)
+    : applyRamp(box.h, 0.1, 0.16);
+  return tallness * applyRamp(Math.abs(getCenterX(box) - 0.5), 0.2, 0.325);
 }
 
-/** Whether `box` spans the bottom of the frame like a bonnet or dashboard. */
-function isShapedLikeOwnCar(box: Box, aspect: number): boolean {
-  return box.w > 0.88 && getBottom(box) > 0.88 && box.w * aspect > 1.6 * box.h;
+/** Whether `box` lies across the bottom, like the bonnet or the empty road. */
+function isShapedLikeBonnet(box: Box): boolean {
+  return getBottom(box) > 0.88 && box.w > (box.y > 0.55 ? 0.4 : 0.88);
 }
 
 /** Whether `box` hangs from a top corner, like a mirror or the phone's holder. */
@@ -65,21 +65,19 @@ function scoreVehicle(
   other: number,
   box: Box
 ): number {
-  const likeness = getStructureLikeness(box);
+  const heavy = Math.max(bus, truck);
+  const likeness = getStructureLikeness(box, car > 2 * heavy);
   const weight =
     HEAVY_WEIGHT + likeness * (STRUCTURE_HEAVY_WEIGHT - HEAVY_WEIGHT);
   const pooled = 1 - (1 - car) * ((1 - bus) * (1 - truck)) ** weight;
   return (
-    Math.max(pooled, MIN_HEAVY_SHARE * bus, MIN_HEAVY_SHARE * truck) -
+    Math.max(pooled, MIN_HEAVY_SHARE * heavy) -
     OTHER_CLASS_PENALTY * (1 + likeness) * other
   );
 }
 
-/** Returns each row's best class, unless it is too weak. `aspect` is the view's. */
-export function scoreCandidates(
-  rows: Float32Array,
-  aspect: number
-): RawDetection[] {
+/** Returns each row's best class, unless it is too weak. */
+export function scoreCandidates(rows: Float32Array): RawDetection[] {
   const candidates: RawDetection[] = [];
   for (let row = 0; row < rows.length; row += CANDIDATE_ROW_LENGTH) {
     const x = rows[row + COLUMNS.left];
@@ -102,7 +100,7 @@ export function scoreCandidates(
     let rawScore = scoreVehicle(car, bus, truck, other, box);
     if (car >= bus && car >= truck) {
       cls = 'car';
-      if (isShapedLikeOwnCar(box, aspect)) rawScore *= OWN_CAR_WEIGHT;
+      if (isShapedLikeBonnet(box)) rawScore *= OWN_CAR_WEIGHT;
     }
     if (person > rawScore) {
       cls = 'person';

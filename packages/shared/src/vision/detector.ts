@@ -33,9 +33,7 @@ export function createDetector(
       isRunning = true;
       try {
         const [rows] = await runtime.run(frame.pixels);
-        return mergeDuplicates(
-          scoreCandidates(new Float32Array(rows), frame.camera.aspect)
-        );
+        return mergeDuplicates(scoreCandidates(new Float32Array(rows)));
       } finally {
         isRunning = false;
         if (isDisposed) runtime.dispose();

@@ -9,15 +9,15 @@ const CLOSE_AHEAD = { x: 0.375, y: 0.25, w: 0.25, h: 0.5 };
 const TALL_AT_ROADSIDE = { x: 0, y: 0.4, w: 0.25, h: 0.5 };
 const SPLIT_SCORES = { car: 0.27, bus: 0.17, truck: 0.48, other: 0.12 };
 
-function getStrength(box: Box, scores: RawScores, aspect = 16 / 9) {
-  const [candidate] = scoreCandidates(createCandidateRow(box, scores), aspect);
+function getStrength(box: Box, scores: RawScores) {
+  const [candidate] = scoreCandidates(createCandidateRow(box, scores));
   if (!candidate) return 'none';
   return candidate.score >= SCORE_THRESHOLDS.normal ? 'strong' : 'weak';
 }
 
 it.each(ROAD_USER_CLASSES)('decodes a %s', cls => {
   expect(
-    scoreCandidates(createCandidateRow(CLOSE_AHEAD, { [cls]: 0.8 }), 2)
+    scoreCandidates(createCandidateRow(CLOSE_AHEAD, { [cls]: 0.8 }))
   ).toMatchObject([{ cls, box: CLOSE_AHEAD }]);
 });
 
@@ -45,16 +45,23 @@ it('weakens a vehicle that also scores as another class', () => {
   ).toEqual(['strong', 'weak']);
 });
 
-it('weakens a car box that is shaped like the bonnet', () => {
-  expect(getStrength({ x: 0, y: 0.7, w: 1, h: 0.3 }, { car: 0.6 })).toBe(
-    'weak'
+it.each([
+  ['dashboard', { x: 0, y: 0.4, w: 1, h: 0.6 }],
+  ['empty road', { x: 0.2, y: 0.62, w: 0.5, h: 0.37 }],
+])('weakens a car box that is shaped like the %s', (_, box) => {
+  expect(getStrength(box, { car: 0.6 })).toBe('weak');
+});
+
+it('keeps a close car whose roof is above the middle of the frame', () => {
+  expect(getStrength({ x: 0.2, y: 0.4, w: 0.6, h: 0.6 }, { car: 0.5 })).toBe(
+    'strong'
   );
 });
 
-it('keeps a close car that fills the width of a portrait view', () => {
-  expect(
-    getStrength({ x: 0, y: 0.4, w: 1, h: 0.55 }, { car: 0.6 }, 9 / 19.5)
-  ).toBe('strong');
+it('keeps a confident car that fills the width of the frame', () => {
+  expect(getStrength({ x: 0, y: 0.4, w: 1, h: 0.6 }, { car: 0.7 })).toBe(
+    'strong'
+  );
 });
 
 it('weakens a person box that hangs from a top corner', () => {
@@ -88,8 +95,7 @@ it('keeps every score between 0 and 1', () => {
       }),
       scores => {
         const [candidate] = scoreCandidates(
-          createCandidateRow(CLOSE_AHEAD, { ...scores, bicycle: 0.3 }),
-          2
+          createCandidateRow(CLOSE_AHEAD, { ...scores, bicycle: 0.3 })
         );
         expect(candidate.score).toBeGreaterThan(0);
         expect(candidate.score).toBeLessThanOrEqual(1);
