@@ -35,7 +35,9 @@ describe('with a mask', () => {
       ...BONNET_MASK,
       cells: BONNET_MASK.cells.map(() => false),
     };
-    expect(isKept({ y: 0.93, h: 0.06 }, emptyMask)).toBe(false);
+    const drive = startTestDrive({ mask: emptyMask });
+    const result = drive.runInference([createCar({ y: 0.93, h: 0.06 })]);
+    expect(result.detections).toEqual([]);
   });
 
   it('is used in the orientation that it was scanned in', () => {
