@@ -88,7 +88,7 @@ export function parseOutputLayers({
       case 'LeakyRelu':
         return { kind: 'leakyRelu', name, inputs };
       case 'MaxPool': {
-        // Pooling before the activation gives the same values from a quarter of the work.
+        // Pooling first gives the same values from a quarter of the activations.
         const [activation] = inputs;
         return {
           ...activation,

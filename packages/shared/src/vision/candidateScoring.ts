@@ -18,7 +18,7 @@ const CLOSE_PERSON_HEIGHT = 0.2;
  */
 const CALIBRATION_EXPONENT = 1.26;
 
-/** Buildings and signs score as trains and boats too; road users do not. */
+/** Scenery also scores as trains, boats or signs; road users rarely do. */
 const OTHER_CLASS_PENALTY = 0.6;
 /** Weight of the bus and truck scores, and that weight for a roadside structure. */
 const HEAVY_WEIGHT = 1.1;
