@@ -8,6 +8,7 @@ export function startPacedLoop(
   rateHz: number,
   runTask: () => void | Promise<void>
 ): Unsubscribe {
+  const intervalMs = 1000 / rateHz;
   let isRunning = true;
   let dueTimeMs = performance.now();
 
@@ -16,9 +17,9 @@ export function startPacedLoop(
     try {
       await runTask();
     } finally {
-      // Counting from the due time keeps a late timer from lowering the rate.
+      // Up to one interval of delay is made up, so jitter does not lower the rate.
       const nowMs = performance.now();
-      dueTimeMs = Math.max(dueTimeMs + 1000 / rateHz, nowMs);
+      dueTimeMs = Math.max(dueTimeMs + intervalMs, nowMs - intervalMs);
       setTimeout(runIteration, dueTimeMs - nowMs);
     }
   }
