@@ -1,10 +1,5 @@
 // Converts the network's layers to TensorFlow Lite operators.
-import {
-  applyOperator,
-  createFloatConstant,
-  type Tensor,
-  type TensorFormat,
-} from '../tflite/graph';
+import { applyOperator, type Tensor, type TensorFormat } from '../tflite/graph';
 import { concatenate, padImage, resize } from '../tflite/operations';
 import { PADDING } from '../tflite/schema';
 import {
@@ -47,12 +42,23 @@ export function convolve(
   );
 }
 
+/** Prepends a row or column of the lowest value; PADV2 does this more slowly. */
+function prependLowest(input: Tensor, axis: number): Tensor {
+  const { type, quantization } = input;
+  const shape = input.shape.map((length, index) =>
+    index === axis ? 1 : length
+  );
+  const size = shape.reduce((a, b) => a * b);
+  const data = quantization
+    ? new Int8Array(size).fill(-128)
+    : new Float32Array(size).fill(-Infinity);
+  return concatenate([{ type, quantization, shape, data }, input], axis);
+}
+
 function applyMaxPool(input: Tensor): Tensor {
-  const { type, quantization, shape } = input;
-  const lowestValue: Tensor = quantization
-    ? { type, quantization, shape: [], data: Int8Array.of(-128) }
-    : createFloatConstant([-Infinity], []);
-  return applyOperator('MAX_POOL_2D', [padImage(input, 1, 0, lowestValue)], {
+  const { shape } = input;
+  const paddedInput = prependLowest(prependLowest(input, 1), 2);
+  return applyOperator('MAX_POOL_2D', [paddedInput], {
     shape: [1, shape[1] / 2, shape[2] / 2, shape[3]],
     options: {
       padding: PADDING.valid,

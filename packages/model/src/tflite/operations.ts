@@ -41,13 +41,8 @@ export function slice(
   );
 }
 
-/** Pads the rows and columns of an NHWC tensor with `value`, or with zeros. */
-export function padImage(
-  input: Tensor,
-  before: number,
-  after: number,
-  value?: Tensor
-): Tensor {
+/** Pads the rows and columns of an NHWC tensor with zeros. */
+export function padImage(input: Tensor, before: number, after: number): Tensor {
   const [batch, height, width, channels] = input.shape;
   const shape = [
     batch,
@@ -59,9 +54,7 @@ export function padImage(
     [0, 0, before, after, before, after, 0, 0],
     [4, 2]
   );
-  return value
-    ? applyOperator('PADV2', [input, paddings, value], { shape })
-    : applyOperator('PAD', [input, paddings], { shape });
+  return applyOperator('PAD', [input, paddings], { shape });
 }
 
 export function resize(input: Tensor, height: number, width: number): Tensor {

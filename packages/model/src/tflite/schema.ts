@@ -46,7 +46,6 @@ export const OPERATORS = {
   MINIMUM: { code: 57 },
   MUL: { code: 18, optionsType: 21 },
   PAD: { code: 34 },
-  PADV2: { code: 60 },
   QUANTIZE: { code: 114 },
   REDUCE_MAX: { code: 82, optionsType: 27 },
   REDUCE_MIN: { code: 89, optionsType: 27 },
