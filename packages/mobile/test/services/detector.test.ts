@@ -13,8 +13,8 @@ const ASSET_NAMES: Record<number, Orientation> = {
   2: 'portrait',
 };
 
-// A box's corners, then a score for each class, with 'person' first.
-const PERSON_ROW = [0.25, 0.25, 0.5, 0.75, 0.9, 0, 0, 0, 0, 0];
+// Left, right, top and bottom, then a score for each class, with 'person' first.
+const PERSON_ROW = [0.25, 0.5, 0.25, 0.75, 0.9, 0, 0, 0, 0, 0, 0];
 
 // The library logs each load.
 beforeAll(() => void jest.spyOn(console, 'log').mockImplementation());
