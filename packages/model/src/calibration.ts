@@ -1,6 +1,6 @@
 // Measures the range of each activation on sample frames, for int8 quantization.
 import type { Frame } from '@gapwise/shared/types';
-import { getMedian } from '@gapwise/shared/vision/scan/statistics';
+import { getMedian } from '@gapwise/shared/math/statistics';
 import { createPixelsInput } from './converter/detectorGraph';
 import { parseHeads } from './converter/heads';
 import { createViews } from './converter/inputGraph';

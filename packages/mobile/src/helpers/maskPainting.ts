@@ -1,4 +1,5 @@
 // Applies a finger's stroke to the cells of the environment mask.
+import { clamp } from '@gapwise/shared/math/estimators';
 import {
   MASK_GRID_HEIGHT,
   MASK_GRID_WIDTH,
@@ -16,7 +17,7 @@ const STROKE_STEP_COUNT = 2 * MASK_GRID_WIDTH;
 /** A point outside the frame maps to the nearest cell. */
 export function getCellIndex({ x, y }: FramePoint): number {
   const getGridIndex = (fraction: number, cellCount: number) =>
-    Math.max(0, Math.min(cellCount - 1, Math.floor(fraction * cellCount)));
+    clamp(Math.floor(fraction * cellCount), 0, cellCount - 1);
   return (
     getGridIndex(y, MASK_GRID_HEIGHT) * MASK_GRID_WIDTH +
     getGridIndex(x, MASK_GRID_WIDTH)

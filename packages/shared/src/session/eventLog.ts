@@ -1,5 +1,5 @@
 // Counts a drive's warning events, and stores the first MAX_STORED_EVENTS.
-import { roundToTenth } from '../spacing/estimators';
+import { roundToTenth } from '../math/estimators';
 import { STANDSTILL_SPEED_KMH } from '../speed/limits';
 import { isAtLeast } from '../warnings/tolerance';
 import {

@@ -1,5 +1,5 @@
 // Records which parts of a drive were watched, and the following gap in them.
-import { roundToTenth } from '../spacing/estimators';
+import { roundToTenth } from '../math/estimators';
 import type { Session } from './sessionSchema';
 
 export const MAX_UNWATCHED_SPANS = 100;

@@ -1,6 +1,6 @@
 // Decides whether a road user that the car is closing on will be in its path
 // at the moment of contact.
-import { isSignificant } from './estimators';
+import { isSignificant } from '../math/estimators';
 import type { Footprint } from './footprint';
 import type { Motion } from './motion';
 import { getOverlapM, PATH_HALF_WIDTH_M, type Path, type Span } from './path';

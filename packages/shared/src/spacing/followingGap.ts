@@ -3,7 +3,7 @@ import { KMH_PER_MPS } from '../speed/limits';
 import { isVulnerable } from '../warnings/classes';
 import type { RoadUser } from '../warnings/roadUser';
 import { isAtMost } from '../warnings/tolerance';
-import { getSmoothingWeight, roundToTenth } from './estimators';
+import { getSmoothingWeight, roundToTenth } from '../math/estimators';
 import { hasEnteredLane, isStillInLane } from './lane';
 import { PATH_HALF_WIDTH_M } from './path';
 

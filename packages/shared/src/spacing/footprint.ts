@@ -7,7 +7,7 @@ import {
   interpolate,
   type LookupTable,
   type RunningMean,
-} from './estimators';
+} from '../math/estimators';
 import {
   CAMERA_HEIGHT_M,
   getHorizon,

@@ -1,5 +1,5 @@
 // Decides whether a vehicle is in the car's own lane.
-import { clamp } from './estimators';
+import { clamp } from '../math/estimators';
 import type { Spacing } from './spacing';
 
 /** The two limits differ so that a vehicle on the line does not flicker. */

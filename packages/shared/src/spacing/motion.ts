@@ -1,5 +1,5 @@
 // Measures a track's motion relative to the car from its recent boxes.
-import { fitLine, isSignificant } from './estimators';
+import { fitLine, isSignificant } from '../math/estimators';
 import type { Footprint } from './footprint';
 import type { AngularBox } from './projection';
 

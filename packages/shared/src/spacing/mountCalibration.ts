@@ -1,5 +1,5 @@
 // Learns how the phone is mounted from the vehicles that it sees.
-import { addToMean, clamp, type RunningMean } from './estimators';
+import { addToMean, clamp, type RunningMean } from '../math/estimators';
 
 /** A typical windscreen mount. */
 export const CAMERA_HEIGHT_M = 1.3;

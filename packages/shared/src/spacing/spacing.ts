@@ -3,7 +3,7 @@
 import type { RoadUserClass } from '../types';
 import { isFourWheeler } from '../warnings/classes';
 import { isOnCollisionCourse, type TravelDirection } from './collisionCourse';
-import { isSignificant } from './estimators';
+import { isSignificant } from '../math/estimators';
 import type { Footprint } from './footprint';
 import type { Motion } from './motion';
 import { isInPath, type Path } from './path';

@@ -1,5 +1,5 @@
 // One road user followed over time: its latest box, its class and its motion.
-import { clamp, getSmoothingWeight } from '../spacing/estimators';
+import { clamp, getSmoothingWeight } from '../math/estimators';
 import type { Box, RawDetection, RoadUserClass } from '../types';
 import { getCenterX } from './boxGeometry';
 import { isTwoWheeler } from './classes';

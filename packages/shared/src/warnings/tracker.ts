@@ -1,6 +1,6 @@
 // Follows road users from one inference to the next, through missed detections.
 import type { RawDetection } from '../types';
-import { getMedian } from '../vision/scan/statistics';
+import { getMedian } from '../math/statistics';
 import { getArea, getIntersectionArea } from './boxGeometry';
 import { canBeConfused } from './classes';
 import { createTrack, updateTrack, type Track } from './track';

@@ -7,7 +7,7 @@ import {
   type OutlinePoint,
   type Region,
 } from './borderRegions';
-import { getMean, getMedian, getShare } from './statistics';
+import { getMean, getMedian, getShare } from '../../math/statistics';
 import {
   HEIGHT,
   isPixelInBox,

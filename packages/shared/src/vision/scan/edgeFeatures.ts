@@ -1,7 +1,7 @@
 // Describes an edge path by its shape and by what lies on either side of it.
 import { EXIT_ROW, measureEdgeContrast, type EdgePath } from './edgePaths';
 import { evaluateParabola, fitParabola, type Point } from './parabola';
-import { getMean, getMedian, getShare } from './statistics';
+import { getMean, getMedian, getShare } from '../../math/statistics';
 import { HEIGHT, measureContrast, WIDTH, type Thumbnail } from './thumbnail';
 
 const MIN_VISIBLE_WIDTH = 0.5 * WIDTH;

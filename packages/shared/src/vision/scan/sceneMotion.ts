@@ -3,7 +3,7 @@
 import type { Box, Frame, RawDetection } from '../../types';
 import { getArea, getIntersectionArea } from '../../warnings/boxGeometry';
 import { VEHICLE_CLASSES } from './lastingDetections';
-import { getMedian, getQuantile } from './statistics';
+import { getMedian, getQuantile } from '../../math/statistics';
 
 /** Below this the bonnet and the lane lines look still in a moving car. */
 const COMPARED_HEIGHT = 0.7;

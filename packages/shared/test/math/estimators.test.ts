@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { addToMean, fitLine, interpolate } from '../../src/spacing/estimators';
+import { addToMean, fitLine, interpolate } from '../../src/math/estimators';
 
 it('interpolates inside a table and is constant beyond it', () => {
   const table = [
