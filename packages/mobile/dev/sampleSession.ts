@@ -8,7 +8,7 @@ import {
 import {
   createRandomGenerator,
   type RandomGenerator,
-} from './street/rendering/random';
+} from '@gapwise/shared/math/random';
 
 interface SampleOptions {
   seed: number;

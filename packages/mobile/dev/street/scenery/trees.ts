@@ -1,7 +1,7 @@
 // The trees along both pavements of one block, and their shadows.
 import { KERB_X } from '../layout';
 import { mixColors } from '../rendering/color';
-import { createRandomGenerator } from '../rendering/random';
+import { createRandomGenerator } from '@gapwise/shared/math/random';
 import type { SceneObject } from '../rendering/sceneObject';
 import { castShadow, createCircle } from '../rendering/shapes';
 import { createSprite, drawSprite, type Sprite } from '../rendering/sprite';

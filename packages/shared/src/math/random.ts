@@ -1,4 +1,4 @@
-// A seeded generator (Park-Miller), so that the street is the same on each run.
+// A seeded generator (Park-Miller), so that simulations repeat exactly.
 
 const MULTIPLIER = 48_271;
 const MODULUS = 2 ** 31 - 1;
