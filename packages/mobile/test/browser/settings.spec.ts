@@ -78,7 +78,7 @@ test('Delete all sessions leaves only the settings', async ({ app }) => {
   await app.loadSampleHistory(5);
   await app.tapButton(/^Settings/);
 
-  await app.tapButton('Delete all sessions');
+  await app.tapButton(/^Delete all sessions/);
   await app.tapButton('Delete');
 
   await expect
