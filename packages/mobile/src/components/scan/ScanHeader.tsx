@@ -1,6 +1,7 @@
 // The scan's instruction, with the button that leaves the scan.
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { usePalette } from '../../context/PaletteContext';
 import { SPACE } from '../../theme/metrics';
 import OverlayPanel from '../drive/OverlayPanel';
 import IconButton from '../IconButton';
@@ -21,8 +22,9 @@ export default function ScanHeader({
   onCancel,
   children,
 }: ScanHeaderProps) {
+  const palette = usePalette();
   return (
-    <OverlayPanel style={styles.panel}>
+    <OverlayPanel style={[styles.panel, { backgroundColor: palette.page }]}>
       <Row>
         <IconButton icon="back" label="Back" onPress={onCancel} />
         <TitledText title={title} detail={detail} />
@@ -36,6 +38,7 @@ const styles = StyleSheet.create({
   panel: {
     flexDirection: 'column',
     alignItems: 'stretch',
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.md,
   },
 });
