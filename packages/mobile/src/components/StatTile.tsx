@@ -15,10 +15,12 @@ interface StatTileProps {
 
 /** The width, at normal text size, below which the row wraps. */
 const MIN_WIDTH = 88;
+/** A long value widens its tile by this much for each character. */
+const CHARACTER_WIDTH = 13;
 
 export default function StatTile({ label, value, marker }: StatTileProps) {
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const textScale = Math.min(useWindowDimensions().fontScale, 2);
   return (
     <View
       accessible
@@ -27,7 +29,8 @@ export default function StatTile({ label, value, marker }: StatTileProps) {
       style={[
         styles.tile,
         {
-          flexBasis: MIN_WIDTH * Math.min(fontScale, 2),
+          flexBasis: MIN_WIDTH * textScale,
+          minWidth: value.length * CHARACTER_WIDTH * textScale,
           backgroundColor: palette.tile,
         },
       ]}
