@@ -33,6 +33,8 @@ const CHECKPOINT_INTERVAL_MS = 10_000;
 const BACKGROUND_TIMEOUT_MS = 600_000;
 /** A result older than this no longer describes the road, and must not alert. */
 const MAX_RESULT_AGE_MS = 2000;
+/** A box stays until the next result, so on average it is this much older. */
+const HALF_FRAME_INTERVAL_MS = 50;
 
 export function startDrive(
   { services, preferenceStore, historyStore, driveStore }: AppContextValue,
@@ -153,8 +155,9 @@ export function startDrive(
     hasCameraError = false;
     const t = timer.getElapsedMs();
     const detections = await pipeline.detect(frame);
+    const resultAgeMs = timer.getElapsedMs() - t;
     const isCurrent =
-      state === 'foreground' && timer.getElapsedMs() - t <= MAX_RESULT_AGE_MS;
+      state === 'foreground' && resultAgeMs <= MAX_RESULT_AGE_MS;
     if (detections === null || !isCurrent) {
       return;
     }
@@ -163,6 +166,7 @@ export function startDrive(
       detections,
       camera: frame.camera,
       view: measureViewQuality(frame),
+      displayDelayMs: resultAgeMs + HALF_FRAME_INTERVAL_MS,
     });
     if (shouldAlert) {
       playWarning(services, settings);

@@ -29,6 +29,7 @@ import { getHigherLevel } from '../warnings/proximityLevel';
 import { mergeRiders } from '../warnings/riders';
 import { getVisibleDetections } from '../warnings/roadUser';
 import { SCORE_THRESHOLDS } from '../warnings/sensitivity';
+import { compensateDelay } from './delayCompensation';
 import { updateLevels } from './levelUpdate';
 import { createPipelineMonitor, STALL_TIMEOUT_MS } from './pipelineMonitor';
 import { createScene } from './scene';
@@ -48,6 +49,8 @@ export interface Inference {
   camera: CameraGeometry;
   /** Absent for a trace, which has no pixels; the view then counts as clear. */
   view?: ViewQuality;
+  /** How long after `t` the boxes are seen. It moves them, and affects no level. */
+  displayDelayMs?: number;
 }
 
 export interface InferenceResult {
@@ -119,6 +122,7 @@ export function createDriveEngine(options: DriveOptions): DriveEngine {
     t,
     detections,
     camera,
+    displayDelayMs = 0,
   }: Inference): InferenceResult {
     const orientation = getViewOrientation(camera.aspect);
     const mask = savedMask?.orientation === orientation ? savedMask : null;
@@ -138,7 +142,7 @@ export function createDriveEngine(options: DriveOptions): DriveEngine {
     );
     const drawn = groupPedestrians(getVisibleDetections(roadUsers));
     return {
-      detections: drawn,
+      detections: compensateDelay(drawn, roadUsers, displayDelayMs),
       level: drawn.map(({ level }) => level).reduce(getHigherLevel, 'green'),
       gapSec: gap && !viewMonitor.isUnclear() ? gap.gapSec : null,
       shouldAlert: hasRedEntry && alertGate.tryAlert(t),

@@ -51,7 +51,9 @@ export const BONNET_MASK: EnvironmentMask = {
   orientation: 'landscape',
 };
 
-type RunOptions = Partial<Pick<Inference, 'camera' | 'view'>> & {
+type RunOptions = Partial<
+  Pick<Inference, 'camera' | 'view' | 'displayDelayMs'>
+> & {
   intervalMs?: number;
 };
 
@@ -69,10 +71,10 @@ export function startTestDrive(options: Partial<DriveOptions> = {}) {
 
   function runInference(
     detections: RawDetection[],
-    { intervalMs = 100, camera = LANDSCAPE_CAMERA, view }: RunOptions = {}
+    { intervalMs = 100, camera = LANDSCAPE_CAMERA, ...rest }: RunOptions = {}
   ) {
     t += intervalMs;
-    const result = engine.processInference({ t, detections, camera, view });
+    const result = engine.processInference({ t, detections, camera, ...rest });
     if (result.shouldAlert) alertTimes.push(t);
     return result;
   }
