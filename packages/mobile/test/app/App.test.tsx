@@ -124,6 +124,16 @@ test('a failed settings write shows an error until Retry succeeds', async () => 
   expect(screen.queryByText(/could not be saved/)).toBeNull();
 });
 
+test('a volume change without a drag is stored', async () => {
+  const { storage } = await launchApp();
+  await pressButton(/^Settings/);
+
+  fireEvent(screen.getByLabelText('Volume'), 'valueChange', 45);
+  await act(flushPromises);
+
+  expect(storage.values.get('settings')).toContain('"volume":45');
+});
+
 test('an inference that only moves a box re-renders no text and not the camera', async () => {
   const app = await launchIntoDrive();
   textRenderSpy.mockClear();

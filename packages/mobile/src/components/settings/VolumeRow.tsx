@@ -22,6 +22,15 @@ export default function VolumeRow() {
     setDraggedVolume(null);
   }
 
+  /** A screen reader or a keyboard changes the value without a drag. */
+  function handleValueChange(volume: number) {
+    if (draggedVolume !== null) {
+      setDraggedVolume(Math.round(volume));
+    } else if (volume !== settings.volume) {
+      saveVolume(volume);
+    }
+  }
+
   return (
     <ListRow
       title="Volume"
@@ -56,11 +65,7 @@ export default function VolumeRow() {
           maximumTrackTintColor={palette.border}
           thumbTintColor={settings.soundOn ? palette.accent : palette.control}
           onSlidingStart={() => setDraggedVolume(settings.volume)}
-          onValueChange={volume =>
-            setDraggedVolume(current =>
-              current === null ? null : Math.round(volume)
-            )
-          }
+          onValueChange={handleValueChange}
           onSlidingComplete={saveVolume}
           style={styles.slider}
         />
