@@ -18,6 +18,7 @@ export interface DetectionPipeline {
 }
 
 const INFERENCE_TIMEOUT_MS = 5000;
+/** Limits how often a model that keeps failing is loaded again. */
 const RELOAD_INTERVAL_MS = 3000;
 
 async function awaitWithTimeout<Result>(
@@ -45,7 +46,7 @@ export async function openDetectionPipeline(
 ): Promise<DetectionPipeline> {
   let orientation = initialOrientation;
   let detector: Detector | null = await loadDetector(orientation);
-  let lastReloadMs = -Infinity;
+  let nextReloadMs = 0;
   let isBusy = false;
   let isClosed = false;
 
@@ -58,11 +59,12 @@ export async function openDetectionPipeline(
     const frameOrientation = getViewOrientation(frame.camera.aspect);
     if (frameOrientation !== orientation) {
       orientation = frameOrientation;
+      nextReloadMs = 0;
       disposeDetector();
     }
     if (detector === null) {
-      if (clock.getMonotonicTimeMs() - lastReloadMs >= RELOAD_INTERVAL_MS) {
-        lastReloadMs = clock.getMonotonicTimeMs();
+      if (clock.getMonotonicTimeMs() >= nextReloadMs) {
+        nextReloadMs = clock.getMonotonicTimeMs() + RELOAD_INTERVAL_MS;
         detector = await loadDetector(orientation);
       }
       return null;
