@@ -1,11 +1,12 @@
 // Location stand-in: a car heading north at the speed that the panel selects.
+import { METRES_PER_DEGREE } from '@gapwise/shared/speed/geodesy';
+import { KMH_PER_MPS } from '@gapwise/shared/speed/limits';
 import type { LocationService } from '../../src/services/types';
 import { simulatorStore, type SimulatorState } from '../simulatorStore';
 import { clock } from './clock';
 
 const FIX_INTERVAL_SEC = 1;
 const ACCURACY_M = 5;
-const METRES_PER_DEGREE_LATITUDE = 111_195;
 const START_LATITUDE = 40;
 /** Matches the time zone, so that night in the app is night at the desk. */
 const LONGITUDE = -new Date().getTimezoneOffset() / 4;
@@ -15,7 +16,7 @@ function getSpeedMps(state: SimulatorState): number | null {
     case 'street':
       return state.street?.speedMps ?? null;
     case 'fixed':
-      return state.fixedSpeedKmh / 3.6;
+      return state.fixedSpeedKmh / KMH_PER_MPS;
     case 'none':
       return null;
   }
@@ -34,7 +35,7 @@ export const location: LocationService = {
       const speed = getSpeedMps(state);
       if (speed === null) return;
 
-      latitude += (speed * FIX_INTERVAL_SEC) / METRES_PER_DEGREE_LATITUDE;
+      latitude += (speed * FIX_INTERVAL_SEC) / METRES_PER_DEGREE;
       listener.onFix(
         { latitude, longitude: LONGITUDE, accuracy: ACCURACY_M, speed },
         0

@@ -3,6 +3,10 @@ import type { LocationFix } from '../types';
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const EARTH_RADIUS_M = 6_371_000;
+/** Of latitude anywhere, and of longitude at the equator. */
+export const METRES_PER_DEGREE = Math.round(
+  EARTH_RADIUS_M * RADIANS_PER_DEGREE
+);
 
 export type Coordinates = Pick<LocationFix, 'latitude' | 'longitude'>;
 

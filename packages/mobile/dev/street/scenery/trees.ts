@@ -1,4 +1,5 @@
 // The trees along both pavements of one block, and their shadows.
+import { clamp } from '@gapwise/shared/math/estimators';
 import { KERB_X } from '../layout';
 import { mixColors } from '../rendering/color';
 import { createRandomGenerator } from '@gapwise/shared/math/random';
@@ -52,7 +53,7 @@ function paintLeafCluster(
     context.fillStyle = mixColors(
       LEAF_SHADE_COLOR,
       sunlitColor,
-      Math.min(1, Math.max(0, light))
+      clamp(light, 0, 1)
     );
     context.beginPath();
     context.ellipse(

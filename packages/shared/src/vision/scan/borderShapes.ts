@@ -1,5 +1,6 @@
 // Selects the border regions that are parts of the car, such as a mirror, a
 // pillar or the phone holder: solid, clearly outlined, and dark or out of focus.
+import { clamp } from '../../math/estimators';
 import type { Box } from '../../types';
 import { getArea } from '../../warnings/boxGeometry';
 import {
@@ -57,8 +58,8 @@ function getPixelAcross(
   { x, y, dx, dy }: OutlinePoint,
   distance: number
 ): number {
-  const column = Math.min(WIDTH - 1, Math.max(0, x + dx * distance));
-  const row = Math.min(HEIGHT - 1, Math.max(0, y + dy * distance));
+  const column = clamp(x + dx * distance, 0, WIDTH - 1);
+  const row = clamp(y + dy * distance, 0, HEIGHT - 1);
   return row * WIDTH + column;
 }
 
